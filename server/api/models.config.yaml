@@ -1,0 +1,10 @@
+package: api
+output: api/models.gen.go
+generate:
+  models: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  skip-prune: true
+  name-normalizer: ToCamelCaseWithInitialisms
+  additional-initialisms: [VIP, OTP, FAQ, DJ, QR]

@@ -1,0 +1,230 @@
+# Code generated from api/spec/*.yaml by api/bundle. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Nightjar API
+  version: 0.1.0
+  description: |
+    Money is integer euro cents, times are RFC 3339 instants and IDs are UUIDs. Every refusal is an
+    `ErrorBody`. `x-roles` lists the roles that may call an operation; `public` needs no token. A
+    response with an `X-Renewed-Token` header carries the bearer token to use from then on.
+security:
+  - bearerToken: []
+components:
+  securitySchemes:
+    bearerToken: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    PathId: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      required: true
+      description: Created once per user action and reused on every retry of it.
+      schema: {type: string, format: uuid}
+    Version:
+      name: version
+      in: query
+      required: true
+      description: The version that the edit is based on. A stale one gets `EDIT_CONFLICT`.
+      schema: {type: integer, minimum: 1, maximum: 1000000000}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 100}
+    Search:
+      name: search
+      in: query
+      schema: {type: string, maxLength: 100}
+  responses:
+    Refusal:
+      description: The request was refused and changed nothing.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/ErrorBody'}
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        - VALIDATION_FAILED
+        - UNAUTHENTICATED
+        - FORBIDDEN
+        - NOT_FOUND
+        - BODY_TOO_LARGE
+        - RATE_LIMITED
+        - INTERNAL_ERROR
+        - EDIT_CONFLICT
+        - IDEMPOTENCY_KEY_REUSED
+        - PROFILE_REQUIRED
+        - UNDER_AGE
+        - INSUFFICIENT_BALANCE
+        - INSUFFICIENT_COINS
+        - WALLET_BLOCKED
+        - QR_INVALID
+        - QR_EXPIRED
+        - EVENT_CANCELLED
+        - EVENT_ENDED
+        - EVENT_STARTED
+        - VENUE_IN_USE
+      x-enum-varnames:
+        - ValidationFailed
+        - Unauthenticated
+        - Forbidden
+        - NotFound
+        - BodyTooLarge
+        - RateLimited
+        - InternalError
+        - EditConflict
+        - IdempotencyKeyReused
+        - ProfileRequired
+        - UnderAge
+        - InsufficientBalance
+        - InsufficientCoins
+        - WalletBlocked
+        - QrInvalid
+        - QrExpired
+        - EventCancelled
+        - EventEnded
+        - EventStarted
+        - VenueInUse
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code: {$ref: '#/components/schemas/ErrorCode'}
+        message: {type: string}
+        fields:
+          type: object
+          description: The reason per invalid field.
+          additionalProperties: {type: string}
+          x-go-type-skip-optional-pointer: true
+    Role:
+      type: string
+      enum: [guest, door, cashier, admin]
+    PaymentMethod:
+      type: string
+      enum: [card, wallet, complimentary]
+    Image:
+      type: object
+      description: The paths are relative to the API's address.
+      required: [id, path, thumbnailPath]
+      properties:
+        id: {type: string, format: uuid}
+        path: {type: string}
+        thumbnailPath: {type: string}
+    EventStatus:
+      type: string
+      enum: [draft, published, cancelled]
+    EventSummary:
+      type: object
+      required: [id, title, status, doorsAt, startsAt, endsAt, venueId, venueName, timeZone]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        status: {$ref: '#/components/schemas/EventStatus'}
+        flyer: {$ref: '#/components/schemas/Image'}
+        doorsAt: {type: string, format: date-time}
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time}
+        venueId: {type: string, format: uuid}
+        venueName: {type: string}
+        timeZone: {type: string, description: The IANA zone of the venue.}
+    QrPayloadSeries:
+      type: object
+      description: |
+        Consecutive signed payloads. Payload `i` is `{prefix}.{timestamp}.{mac}`, where `timestamp`
+        is `firstTimestamp + i * stepSeconds` and `mac` is the `i`-th run of 22 characters in `macs`.
+      required: [prefix, firstTimestamp, stepSeconds, macs]
+      properties:
+        prefix: {type: string}
+        firstTimestamp: {type: integer, format: int64, description: Unix time in seconds.}
+        stepSeconds: {type: integer}
+        macs: {type: string}
+    QrPayloads:
+      type: object
+      required: [serverTime, series]
+      properties:
+        serverTime: {type: string, format: date-time}
+        series:
+          type: array
+          items: {$ref: '#/components/schemas/QrPayloadSeries'}
+    VenueInput:
+      type: object
+      required: [name, address, hours, timeZone, houseRules, phone, email]
+      properties:
+        name: {type: string, pattern: '\S', maxLength: 80}
+        address: {type: string, pattern: '\S', maxLength: 200}
+        hours: {type: string, maxLength: 500}
+        timeZone: {type: string, maxLength: 64, description: An IANA zone such as Europe/Berlin.}
+        houseRules: {type: string, maxLength: 4000}
+        phone: {type: string, pattern: '^[0-9+()/. -]*$', maxLength: 40}
+        email: {type: string, maxLength: 254}
+    Venue:
+      type: object
+      required: [id, version, name, address, hours, timeZone, houseRules, phone, email]
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        name: {type: string}
+        address: {type: string}
+        hours: {type: string}
+        timeZone: {type: string}
+        houseRules: {type: string}
+        phone: {type: string}
+        email: {type: string}
+paths:
+  /venues:
+    get:
+      operationId: listVenues
+      summary: Lists the venues, oldest first.
+      x-roles: [public]
+      security: []
+      responses:
+        '200':
+          description: The venues.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/Venue'}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/venues:
+    post:
+      operationId: createVenue
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VenueInput'}
+      responses:
+        '201':
+          description: The new venue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Venue'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/venues/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: updateVenue
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Version'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VenueInput'}
+      responses:
+        '200':
+          description: The updated venue.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Venue'}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteVenue
+      summary: Deletes a venue that has no events, VIP areas or wallet transactions.
+      x-roles: [admin]
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}

@@ -1,0 +1,94 @@
+// Package app wires the server together. Its entry points hand in every external dependency.
+package app
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"slices"
+	_ "time/tzdata" // Venue zones must resolve on hosts without zone files.
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"nightjar/internal/auth"
+	"nightjar/internal/bonus"
+	"nightjar/internal/checkin"
+	"nightjar/internal/clock"
+	"nightjar/internal/content"
+	"nightjar/internal/database"
+	"nightjar/internal/event"
+	"nightjar/internal/httpapi"
+	"nightjar/internal/mail"
+	"nightjar/internal/media"
+	"nightjar/internal/notification"
+	"nightjar/internal/order"
+	"nightjar/internal/payment"
+	"nightjar/internal/qrcode"
+	"nightjar/internal/report"
+	"nightjar/internal/scheduler"
+	"nightjar/internal/ticket"
+	"nightjar/internal/user"
+	"nightjar/internal/venue"
+	"nightjar/internal/vip"
+	"nightjar/internal/wallet"
+)
+
+// Dependencies holds what differs between production, development and a test.
+type Dependencies struct {
+	Pool             *pgxpool.Pool
+	Clock            clock.Clock
+	Logger           *slog.Logger
+	Mailer           mail.Mailer
+	PaymentProviders payment.Providers
+	TokenSecret      []byte
+	QRSecret         []byte
+	MediaDirectory   string
+	TrustedProxies   []string
+}
+
+// App is one server instance.
+type App struct {
+	Handler  http.Handler
+	DB       *database.DB
+	Services httpapi.Services
+	Jobs     []scheduler.Job
+}
+
+// New builds an instance without starting it.
+func New(dependencies Dependencies) (*App, error) {
+	db := database.New(dependencies.Pool, func(database.Change) {})
+	services := newServices(db, dependencies)
+	handler, err := httpapi.NewHandler(services, httpapi.Options{
+		Clock:          dependencies.Clock,
+		Logger:         dependencies.Logger,
+		MediaDirectory: dependencies.MediaDirectory,
+		TrustedProxies: dependencies.TrustedProxies,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create HTTP handler: %w", err)
+	}
+	jobs := slices.Concat(services.Auth.Jobs(), services.Media.Jobs(), services.Notifications.Jobs(),
+		services.Orders.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
+	return &App{Handler: handler, DB: db, Services: services, Jobs: jobs}, nil
+}
+
+func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
+	clock, signer := dependencies.Clock, qrcode.NewSigner(dependencies.QRSecret)
+	orders := order.NewService(db, clock, dependencies.PaymentProviders)
+	return httpapi.Services{
+		Auth:          auth.NewService(db, clock, dependencies.Mailer, dependencies.TokenSecret),
+		Bonus:         bonus.NewService(db, clock, signer),
+		CheckIns:      checkin.NewService(db, clock, signer),
+		Content:       content.NewService(db, clock),
+		Events:        event.NewService(db, clock),
+		Media:         media.NewService(db, clock, dependencies.MediaDirectory),
+		Notifications: notification.NewService(db, clock, dependencies.Mailer),
+		Orders:        orders,
+		Reports:       report.NewService(db, clock),
+		Tickets:       ticket.NewService(db, clock, signer),
+		Users:         user.NewService(db, clock),
+		Venues:        venue.NewService(db, clock),
+		VIP:           vip.NewService(db, clock, signer, orders),
+		Wallets:       wallet.NewService(db, clock, signer),
+	}
+}

@@ -1,0 +1,26 @@
+// Package ticket lists, signs and transfers the tickets that guests hold.
+package ticket
+
+import (
+	"nightjar/internal/clock"
+	"nightjar/internal/database"
+	"nightjar/internal/qrcode"
+	"nightjar/internal/scheduler"
+)
+
+// Service implements the operations of this package.
+type Service struct {
+	db     *database.DB
+	clock  clock.Clock
+	signer *qrcode.Signer
+}
+
+// NewService returns a Service.
+func NewService(db *database.DB, clock clock.Clock, signer *qrcode.Signer) *Service {
+	return &Service{db: db, clock: clock, signer: signer}
+}
+
+// Jobs returns the periodic work of this package.
+func (s *Service) Jobs() []scheduler.Job {
+	return nil
+}

@@ -1,0 +1,20 @@
+// Package wallet owns the balances and their append-only ledger.
+package wallet
+
+import (
+	"nightjar/internal/clock"
+	"nightjar/internal/database"
+	"nightjar/internal/qrcode"
+)
+
+// Service implements the operations of this package.
+type Service struct {
+	db     *database.DB
+	clock  clock.Clock
+	signer *qrcode.Signer
+}
+
+// NewService returns a Service.
+func NewService(db *database.DB, clock clock.Clock, signer *qrcode.Signer) *Service {
+	return &Service{db: db, clock: clock, signer: signer}
+}
