@@ -1,0 +1,26 @@
+-- name: PingDatabase :exec
+SELECT 1;
+
+-- name: IsDevelopmentDatabase :one
+SELECT (to_regclass('development_database_marker') IS NOT NULL)::boolean;
+
+-- name: NotifyChannel :exec
+SELECT pg_notify(sqlc.arg(channel)::text, payload) FROM unnest(sqlc.arg(payloads)::text[]) AS payload;
+
+-- name: ListRemainingStock :many
+-- A draft's ticket types are not public.
+SELECT ticket_types.event_id, ticket_types.id, (ticket_types.stock - ticket_types.sold)::integer AS remaining
+FROM ticket_types JOIN events ON events.id = ticket_types.event_id
+WHERE ticket_types.event_id = ANY(sqlc.arg(event_ids)::uuid[]) AND events.status <> 'draft'
+ORDER BY ticket_types.id;
+
+-- name: CountAdmittedPeople :one
+SELECT (
+    (SELECT count(*) FROM tickets WHERE tickets.event_id = $1 AND tickets.status = 'used')
+    + (SELECT coalesce(sum(party_size), 0) FROM vip_bookings WHERE vip_bookings.event_id = $1 AND vip_bookings.status = 'checkedIn')
+)::integer;
+
+-- name: ListActiveSessionRoles :many
+SELECT sessions.id, users.role
+FROM sessions JOIN users ON users.id = sessions.user_id
+WHERE sessions.id = ANY(sqlc.arg(session_ids)::uuid[]) AND sessions.expires_at > sqlc.arg(now);
