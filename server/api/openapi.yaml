@@ -69,8 +69,27 @@ components:
         - EVENT_CANCELLED
         - EVENT_ENDED
         - EVENT_STARTED
+        - REWARD_COST_CHANGED
+        - REWARD_UNAVAILABLE
+        - REWARD_IN_USE
+        - VOUCHER_USED
+        - OWN_VOUCHER
+        - NO_GUESSES_LEFT
+        - ROUND_CLOSED
+        - ROUND_NOT_STARTED
+        - ROUND_OVERLAP
+        - ROUND_HAS_GUESSES
+        - PAY_CODE_USED
+        - ALREADY_REVERSED
+        - NOT_REVERSIBLE
+        - REVERSAL_WINDOW_EXPIRED
+        - COINS_ALREADY_SPENT
         - SERVICE_UNAVAILABLE
         - VENUE_IN_USE
+        - OWN_WALLET
+        - WALLET_CLOSED
+        - WALLET_EMPTY
+        - WALLET_NOT_BLOCKED
       x-enum-varnames:
         - ValidationFailed
         - Unauthenticated
@@ -91,8 +110,27 @@ components:
         - EventCancelled
         - EventEnded
         - EventStarted
+        - RewardCostChanged
+        - RewardUnavailable
+        - RewardInUse
+        - VoucherUsed
+        - OwnVoucher
+        - NoGuessesLeft
+        - RoundClosed
+        - RoundNotStarted
+        - RoundOverlap
+        - RoundHasGuesses
+        - PayCodeUsed
+        - AlreadyReversed
+        - NotReversible
+        - ReversalWindowExpired
+        - CoinsAlreadySpent
         - ServiceUnavailable
         - VenueInUse
+        - OwnWallet
+        - WalletClosed
+        - WalletEmpty
+        - WalletNotBlocked
     ErrorBody:
       type: object
       required: [code, message]
@@ -154,6 +192,213 @@ components:
         series:
           type: array
           items: {$ref: '#/components/schemas/QrPayloadSeries'}
+    RewardIcon:
+      type: string
+      enum: [cloakroom, drink, fastLane, ticket, merchandise, gift]
+    RewardInput:
+      type: object
+      required: [title, icon, coinCost, isActive]
+      properties:
+        title: {type: string, pattern: '\S', maxLength: 80}
+        icon: {$ref: '#/components/schemas/RewardIcon'}
+        coinCost: {type: integer, minimum: 1, maximum: 1000000}
+        isActive: {type: boolean}
+    Reward:
+      type: object
+      required: [id, version, title, icon, coinCost, isActive]
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        title: {type: string}
+        icon: {$ref: '#/components/schemas/RewardIcon'}
+        coinCost: {type: integer}
+        isActive: {type: boolean}
+    RedemptionInput:
+      type: object
+      required: [expectedCoinCost]
+      properties:
+        expectedCoinCost: {type: integer, minimum: 1, maximum: 1000000, description: The cost that the guest saw.}
+    Voucher:
+      type: object
+      required: [id, title, icon, coinCost, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        icon: {$ref: '#/components/schemas/RewardIcon'}
+        coinCost: {type: integer}
+        createdAt: {type: string, format: date-time}
+        usedAt: {type: string, format: date-time}
+    VoucherPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Voucher'}}
+        nextCursor: {type: string}
+    VoucherScanInput:
+      type: object
+      required: [qrPayload]
+      properties:
+        qrPayload: {type: string, maxLength: 8000}
+    VoucherScan:
+      type: object
+      required: [result, title, icon, guestName, usedAt, usedByName]
+      properties:
+        result: {type: string, enum: [valid, alreadyUsed]}
+        title: {type: string}
+        icon: {$ref: '#/components/schemas/RewardIcon'}
+        guestName: {type: string}
+        usedAt: {type: string, format: date-time}
+        usedByName: {type: string}
+    CodeRoundStatus:
+      type: string
+      description: A `cracked` round has a winner; an `ended` one reached `endsAt` without one.
+      enum: [scheduled, open, cracked, ended]
+    GuessInput:
+      type: object
+      required: [value]
+      properties:
+        value: {type: string, pattern: '^[0-9]{4}$', maxLength: 4}
+    Guess:
+      type: object
+      required: [value, exactCount, misplacedCount]
+      properties:
+        value: {type: string}
+        exactCount: {type: integer}
+        misplacedCount: {type: integer}
+    CodeRound:
+      type: object
+      required: [id, status, prizeCoins, startsAt, endsAt, isWinner, maximumGuessCount, guesses]
+      properties:
+        id: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/CodeRoundStatus'}
+        prizeCoins: {type: integer}
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time}
+        crackedAt: {type: string, format: date-time}
+        isWinner: {type: boolean, description: Whether the caller cracked it.}
+        maximumGuessCount: {type: integer}
+        guesses:
+          type: array
+          description: The caller's guesses, oldest first.
+          items: {$ref: '#/components/schemas/Guess'}
+    CodeGame:
+      type: object
+      description: Has no `round` before the first one starts.
+      properties:
+        round: {$ref: '#/components/schemas/CodeRound'}
+        nextRoundStartsAt: {type: string, format: date-time}
+    CodeRoundInput:
+      type: object
+      required: [prizeCoins, startsAt, endsAt]
+      properties:
+        secretCode:
+          type: string
+          pattern: '^[0-9]{4}$'
+          maxLength: 4
+          description: When it is omitted, a new round gets a random code and an edited round keeps its own.
+        prizeCoins: {type: integer, minimum: 1, maximum: 1000000}
+        startsAt: {type: string, format: date-time, maxLength: 40}
+        endsAt: {type: string, format: date-time, maxLength: 40}
+    AdminCodeRound:
+      type: object
+      required: [id, version, status, prizeCoins, startsAt, endsAt, guessCount, playerCount]
+      properties:
+        id: {type: string, format: uuid}
+        version: {type: integer}
+        status: {$ref: '#/components/schemas/CodeRoundStatus'}
+        prizeCoins: {type: integer}
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time}
+        guessCount: {type: integer}
+        playerCount: {type: integer}
+        winnerName: {type: string}
+        crackedAt: {type: string, format: date-time}
+    AdminCodeRoundPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AdminCodeRound'}}
+        nextCursor: {type: string}
+    VenueTender:
+      type: string
+      enum: [cash, terminal]
+    ChargeInput:
+      type: object
+      required: [qrPayload, venueId, amountCents]
+      properties:
+        qrPayload: {type: string, maxLength: 8000}
+        venueId: {type: string, format: uuid}
+        amountCents: {type: integer, minimum: 1, maximum: 200000}
+    VenueTopUpInput:
+      type: object
+      required: [qrPayload, venueId, amountCents, tender]
+      properties:
+        qrPayload: {type: string, maxLength: 8000}
+        venueId: {type: string, format: uuid}
+        amountCents: {type: integer, minimum: 1000, maximum: 50000}
+        tender: {$ref: '#/components/schemas/VenueTender'}
+    PayoutInput:
+      type: object
+      required: [qrPayload, venueId, tender]
+      properties:
+        qrPayload: {type: string, maxLength: 8000}
+        venueId: {type: string, format: uuid}
+        tender: {$ref: '#/components/schemas/VenueTender'}
+    ReversalInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: {type: string, pattern: '\S', maxLength: 200, description: The guest sees it in the history.}
+    CashierReceipt:
+      type: object
+      required: [transactionId, type, guestName, amountCents, coinsDelta, createdAt]
+      properties:
+        transactionId: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/WalletTransactionType'}
+        guestName: {type: string}
+        amountCents: {type: integer, description: "The change of the guest's balance, so negative for a charge or payout."}
+        coinsDelta: {type: integer}
+        createdAt: {type: string, format: date-time}
+    CashierTransaction:
+      type: object
+      required: [id, type, guestName, staffName, amountCents, coinsDelta, venueName, timeZone, description, isReversed, isReversible, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/WalletTransactionType'}
+        guestName: {type: string}
+        staffName: {type: string}
+        amountCents: {type: integer, description: The change of the guest's balance.}
+        coinsDelta: {type: integer}
+        venueName: {type: string}
+        timeZone: {type: string}
+        tender: {$ref: '#/components/schemas/WalletTender'}
+        description: {type: string, description: 'The reason for a reversal, and otherwise empty.'}
+        isReversed: {type: boolean}
+        isReversible: {type: boolean, description: Whether the caller can reverse it now.}
+        createdAt: {type: string, format: date-time}
+    CashierTransactionPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/CashierTransaction'}}
+        nextCursor: {type: string}
+    CashierOperation:
+      type: string
+      description: The `operationId` of the request.
+      enum: [chargeWallet, topUpWalletAtVenue, payOutWallet, reverseWalletTransaction]
+    PendingCashierRequest:
+      type: object
+      required: [operation, idempotencyKey]
+      properties:
+        operation: {$ref: '#/components/schemas/CashierOperation'}
+        idempotencyKey: {type: string, format: uuid}
+    CashierRequestOutcome:
+      type: object
+      description: A `completed` outcome has a `receipt`.
+      required: [status]
+      properties:
+        status: {type: string, enum: [completed, voided]}
+        receipt: {$ref: '#/components/schemas/CashierReceipt'}
     RealtimeAuthentication:
       type: object
       required: [type, token]
@@ -392,7 +637,447 @@ components:
         houseRules: {type: string}
         phone: {type: string}
         email: {type: string}
+    Wallet:
+      type: object
+      required: [balanceCents, coinBalance, shortfallCents]
+      properties:
+        balanceCents: {type: integer}
+        coinBalance: {type: integer}
+        shortfallCents:
+          type: integer
+          description: Money that a store took back and the balance did not cover. A positive value blocks the wallet.
+    WalletTransactionType:
+      type: string
+      enum: [topup, payment, refund, coinRedeem, prize, reversal, payout, chargeback, forfeit]
+    WalletTender:
+      type: string
+      description: How money entered or left. `card` is the store's billing; `terminal` is the venue's card terminal.
+      enum: [card, cash, terminal]
+    WalletTransaction:
+      type: object
+      description: A `payment` without an `orderId` is a cashier's charge.
+      required: [id, type, amountCents, coinsDelta, resultingBalanceCents, resultingCoinBalance, description, isReversed, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/WalletTransactionType'}
+        amountCents: {type: integer, description: Negative for a debit.}
+        coinsDelta: {type: integer}
+        resultingBalanceCents: {type: integer}
+        resultingCoinBalance: {type: integer}
+        venueName: {type: string}
+        timeZone: {type: string, description: The IANA zone of the venue.}
+        tender: {$ref: '#/components/schemas/WalletTender'}
+        orderId: {type: string, format: uuid}
+        orderKind: {type: string, enum: [tickets, vipDeposit, topup]}
+        description: {type: string, description: 'The event, the reward or the reason for a reversal. May be empty.'}
+        isReversed: {type: boolean}
+        reversedTransactionId: {type: string, format: uuid, description: Set on a reversal.}
+        createdAt: {type: string, format: date-time}
+    WalletTransactionPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/WalletTransaction'}}
+        nextCursor: {type: string}
+    PayCode:
+      type: object
+      required: [qrPayload, serverTime, rotatesAt, expiresAt, wallet]
+      properties:
+        qrPayload: {type: string}
+        serverTime: {type: string, format: date-time}
+        rotatesAt: {type: string, format: date-time}
+        expiresAt: {type: string, format: date-time}
+        wallet: {$ref: '#/components/schemas/Wallet'}
+        latestTransaction: {$ref: '#/components/schemas/WalletTransaction'}
+    BlockedWallet:
+      type: object
+      required: [userId, displayName, email, balanceCents, shortfallCents]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
+        balanceCents: {type: integer}
+        shortfallCents: {type: integer}
+    BlockedWalletPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/BlockedWallet'}}
+        nextCursor: {type: string}
+    ShortfallResolutionInput:
+      type: object
+      required: [resolution]
+      properties:
+        resolution: {type: string, enum: [settle, waive]}
 paths:
+  /rewards:
+    get:
+      operationId: listRewards
+      summary: Lists the active rewards, cheapest first.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The rewards.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/Reward'}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /rewards/{id}/redeem:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: redeemReward
+      summary: Spends coins on a reward and issues its voucher.
+      description: |
+        Refusals are `INSUFFICIENT_COINS`, `REWARD_COST_CHANGED`, `REWARD_UNAVAILABLE`
+        (deactivated), `WALLET_BLOCKED` and `NOT_FOUND`.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RedemptionInput'}
+      responses:
+        '201':
+          description: The new voucher.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Voucher'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /vouchers:
+    get:
+      operationId: listVouchers
+      summary: Lists the caller's vouchers, unused ones first, then newest first.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VoucherPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /vouchers/{id}/qr-payloads:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getVoucherQrPayloads
+      summary: Returns a voucher's rotating payloads for the next 5 minutes.
+      description: |
+        Refusals are `VOUCHER_USED` and `NOT_FOUND`.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The payloads.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/QrPayloads'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/vouchers/scan:
+    post:
+      operationId: scanVoucher
+      summary: Uses up a scanned voucher.
+      description: |
+        Refusals are `QR_INVALID`, `QR_EXPIRED`, `OWN_VOUCHER` and `WALLET_CLOSED` (deleted
+        account).
+      x-roles: [door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VoucherScanInput'}
+      responses:
+        '200':
+          description: The result. Only `valid` entitles the guest to the reward.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/VoucherScan'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/rewards:
+    get:
+      operationId: listAdminRewards
+      summary: Lists all rewards, active ones first, then cheapest first.
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The rewards.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/Reward'}}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createReward
+      summary: Creates a reward.
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RewardInput'}
+      responses:
+        '201':
+          description: The new reward.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reward'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/rewards/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: updateReward
+      summary: Edits or deactivates a reward. Issued vouchers keep their title and stay valid.
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Version'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/RewardInput'}
+      responses:
+        '200':
+          description: The updated reward.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Reward'}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteReward
+      summary: Deletes a reward. One with vouchers gets `REWARD_IN_USE` and can be deactivated instead.
+      x-roles: [admin]
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /rounds/active:
+    get:
+      operationId: getActiveRound
+      summary: Returns the open round, or else the most recently closed one, with the guesses of the caller.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The state of the game.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CodeGame'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /rounds/{id}/guesses:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: submitGuess
+      summary: Scores a guess. The first correct one wins the prize and closes the round.
+      description: |
+        Refusals are `NO_GUESSES_LEFT`, `ROUND_CLOSED`, `ROUND_NOT_STARTED`, `NOT_FOUND` and, for
+        staff, `FORBIDDEN`.
+      x-roles: [guest]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/GuessInput'}
+      responses:
+        '201':
+          description: The round, whose last guess is the new one.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CodeRound'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/rounds:
+    get:
+      operationId: listAdminRounds
+      summary: Lists the rounds, latest start first.
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminCodeRoundPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+    post:
+      operationId: createRound
+      summary: Schedules a round. One that overlaps a round without a winner gets `ROUND_OVERLAP`.
+      x-roles: [admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CodeRoundInput'}
+      responses:
+        '201':
+          description: The new round.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminCodeRound'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/rounds/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: updateRound
+      summary: Edits a round that has not closed. An `endsAt` in the past ends it.
+      description: |
+        Refusals are `ROUND_CLOSED`, `ROUND_OVERLAP`, `EDIT_CONFLICT` and, for a `secretCode` or a
+        future `startsAt` after the first guess, `ROUND_HAS_GUESSES`.
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Version'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CodeRoundInput'}
+      responses:
+        '200':
+          description: The updated round.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminCodeRound'}
+        default: {$ref: '#/components/responses/Refusal'}
+    delete:
+      operationId: deleteRound
+      summary: Deletes a round. One with guesses gets `ROUND_HAS_GUESSES` and can be ended instead.
+      x-roles: [admin]
+      responses:
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/charge:
+    post:
+      operationId: chargeWallet
+      summary: Charges a scanned wallet, which earns 1 coin per full euro.
+      description: |
+        Refusals are `INSUFFICIENT_BALANCE`, `WALLET_BLOCKED`, `QR_INVALID`, `QR_EXPIRED`,
+        `PAY_CODE_USED`, `OWN_WALLET`, `WALLET_CLOSED` (deleted account) and `NOT_FOUND` (venue). A
+        refusal leaves the pay code usable.
+      x-roles: [cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ChargeInput'}
+      responses:
+        '201':
+          description: The charge.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierReceipt'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/topup:
+    post:
+      operationId: topUpWalletAtVenue
+      summary: Credits a scanned wallet with money taken at the venue.
+      description: |
+        Refusals are `QR_INVALID`, `QR_EXPIRED`, `PAY_CODE_USED`, `OWN_WALLET`, `WALLET_CLOSED`
+        (deleted account) and `NOT_FOUND` (venue).
+      x-roles: [cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/VenueTopUpInput'}
+      responses:
+        '201':
+          description: The top-up.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierReceipt'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/payout:
+    post:
+      operationId: payOutWallet
+      summary: Pays out a scanned wallet's whole balance.
+      description: |
+        Refusals are `WALLET_EMPTY`, `WALLET_BLOCKED`, `QR_INVALID`, `QR_EXPIRED`, `PAY_CODE_USED`,
+        `OWN_WALLET`, `WALLET_CLOSED` (deleted account) and `NOT_FOUND` (venue).
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PayoutInput'}
+      responses:
+        '201':
+          description: The payout.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierReceipt'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/charges/{id}/reverse:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: reverseWalletTransaction
+      summary: Reverses a charge or a top-up made at a venue, once.
+      description: |
+        A cashier reverses their own within 30 minutes, an admin any at any time. Refusals are
+        `ALREADY_REVERSED`, `NOT_REVERSIBLE` (another type of transaction),
+        `REVERSAL_WINDOW_EXPIRED` and `COINS_ALREADY_SPENT` (both need an admin),
+        `INSUFFICIENT_BALANCE` (the top-up is spent), `OWN_WALLET`, `WALLET_CLOSED` and `NOT_FOUND`.
+      x-roles: [cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReversalInput'}
+      responses:
+        '201':
+          description: The reversal.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierReceipt'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/transactions:
+    get:
+      operationId: listCashierTransactions
+      summary: Lists the caller's charges, top-ups, payouts and reversals, newest first. An admin gets those of all staff.
+      x-roles: [cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierTransactionPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/requests/resolve:
+    post:
+      operationId: resolveCashierRequest
+      summary: Determines the outcome of a request that got no response.
+      description: |
+        If the request went through, this returns its receipt. Otherwise it voids the key, and a
+        delayed copy of the request gets `IDEMPOTENCY_KEY_REUSED`.
+      x-roles: [cashier, admin]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PendingCashierRequest'}
+      responses:
+        '200':
+          description: The final outcome, which a repeated call returns again.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/CashierRequestOutcome'}
+        default: {$ref: '#/components/responses/Refusal'}
   /healthz:
     get:
       operationId: getLiveness
@@ -525,4 +1210,84 @@ paths:
       x-roles: [admin]
       responses:
         '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /wallet:
+    get:
+      operationId: getWallet
+      summary: Returns the caller's balances.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The wallet.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Wallet'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /wallet/transactions:
+    get:
+      operationId: listWalletTransactions
+      summary: Lists the caller's transactions, newest first.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/WalletTransactionPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /wallet/pay-code:
+    get:
+      operationId: getPayCode
+      summary: Returns a pay code that is signed now and authorizes one successful operation.
+      description: |
+        Fetch it again at `rotatesAt` and when the wallet changes. A blocked wallet also gets one,
+        so that it can be topped up.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The pay code.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PayCode'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/wallets/blocked:
+    get:
+      operationId: listBlockedWallets
+      summary: Lists the wallets that have a shortfall, oldest account first.
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/BlockedWalletPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /admin/wallets/{id}/shortfall:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: resolveWalletShortfall
+      summary: Settles the shortfall of the user `id` from the balance, or waives it.
+      description: |
+        `settle` debits as much as the balance covers, and any remainder keeps the wallet blocked.
+        Refusals are `WALLET_NOT_BLOCKED`, `WALLET_EMPTY` (settle only), `OWN_WALLET` and
+        `WALLET_CLOSED`.
+      x-roles: [admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ShortfallResolutionInput'}
+      responses:
+        '200':
+          description: The wallet afterwards.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Wallet'}
         default: {$ref: '#/components/responses/Refusal'}
