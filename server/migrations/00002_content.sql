@@ -1,10 +1,12 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
 
 CREATE TABLE images (
     id uuid PRIMARY KEY,
-    created_at timestamptz NOT NULL
+    -- The upload, or the last time that the cleanup job found a reference to the image.
+    last_used_at timestamptz NOT NULL
 );
 
 CREATE TABLE venues (
@@ -56,3 +58,48 @@ CREATE TABLE ticket_types (
     CONSTRAINT ticket_types_sale_end_after_start CHECK (sale_ends_at > sale_starts_at)
 );
 CREATE INDEX ticket_types_event_id_index ON ticket_types (event_id);
+
+CREATE TABLE djs (
+    id uuid PRIMARY KEY,
+    name text NOT NULL,
+    photo_id uuid CONSTRAINT djs_photo_exists REFERENCES images,
+    bio text NOT NULL,
+    genres text[] NOT NULL,
+    version integer NOT NULL DEFAULT 1
+);
+
+CREATE TABLE slots (
+    id uuid PRIMARY KEY,
+    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    dj_id uuid NOT NULL CONSTRAINT slots_dj_exists REFERENCES djs,
+    floor text NOT NULL,
+    starts_at timestamptz NOT NULL,
+    ends_at timestamptz NOT NULL,
+    version integer NOT NULL DEFAULT 1,
+    CONSTRAINT slots_end_after_start CHECK (ends_at > starts_at),
+    -- DEFERRABLE moves the check to the end of the statement, so one UPDATE can shift a whole program.
+    CONSTRAINT slots_no_overlap_on_floor EXCLUDE USING gist (
+        event_id WITH =, lower(floor) WITH =, tstzrange(starts_at, ends_at) WITH &&
+    ) DEFERRABLE
+);
+CREATE INDEX slots_dj_id_index ON slots (dj_id, ends_at);
+
+CREATE TABLE posts (
+    id uuid PRIMARY KEY,
+    title text NOT NULL,
+    body text NOT NULL,
+    image_id uuid CONSTRAINT posts_image_exists REFERENCES images,
+    event_id uuid CONSTRAINT posts_event_exists REFERENCES events ON DELETE SET NULL,
+    published_at timestamptz NOT NULL,
+    version integer NOT NULL DEFAULT 1
+);
+CREATE INDEX posts_page_index ON posts (published_at DESC, id DESC);
+
+CREATE TABLE faq_entries (
+    id uuid PRIMARY KEY,
+    category text NOT NULL,
+    question text NOT NULL,
+    answer text NOT NULL,
+    sort_index integer NOT NULL,
+    version integer NOT NULL DEFAULT 1
+);

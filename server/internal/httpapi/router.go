@@ -84,14 +84,9 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	}
 	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.NewNotFound("route")) })
-	router.Group(media.URLPrefix, cacheForever).Static("/", options.MediaDirectory)
+	registerMediaFiles(router, options.MediaDirectory)
 	RegisterHandlersWithOptions(router.Group("", handlers.authorize, validateRequest), handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { abortWithError(c, newMalformedRequestError(err)) },
 	})
 	return router, nil
-}
-
-// cacheForever marks a media file as immutable, since each upload gets a new name.
-func cacheForever(c *gin.Context) {
-	c.Header("Cache-Control", "public, max-age=31536000, immutable")
 }
