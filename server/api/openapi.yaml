@@ -85,6 +85,8 @@ components:
         - REVERSAL_WINDOW_EXPIRED
         - COINS_ALREADY_SPENT
         - DJ_HAS_UPCOMING_SETS
+        - ADMISSION_NOT_STARTED
+        - NOT_CHECKED_IN
         - EVENT_TOO_LONG
         - EVENT_HAS_SALES
         - EVENT_HAS_VIP_BOOKINGS
@@ -97,6 +99,11 @@ components:
         - IMAGE_CORRUPT
         - IMAGE_NOT_FOUND
         - SERVICE_UNAVAILABLE
+        - TICKET_NOT_ACTIVE
+        - TICKET_CHECKED_IN
+        - TRANSFER_TO_SELF
+        - TRANSFER_PENDING
+        - TRANSFER_ALREADY_ACCEPTED
         - VENUE_IN_USE
         - OWN_WALLET
         - WALLET_CLOSED
@@ -138,6 +145,8 @@ components:
         - ReversalWindowExpired
         - CoinsAlreadySpent
         - DjHasUpcomingSets
+        - AdmissionNotStarted
+        - NotCheckedIn
         - EventTooLong
         - EventHasSales
         - EventHasVipBookings
@@ -150,6 +159,11 @@ components:
         - ImageCorrupt
         - ImageNotFound
         - ServiceUnavailable
+        - TicketNotActive
+        - TicketCheckedIn
+        - TransferToSelf
+        - TransferPending
+        - TransferAlreadyAccepted
         - VenueInUse
         - OwnWallet
         - WalletClosed
@@ -504,6 +518,138 @@ components:
       required: [entryIds]
       properties:
         entryIds: {type: array, maxItems: 1000, items: {type: string, format: uuid}}
+    EntryKind:
+      type: string
+      description: An entry is a ticket or a VIP booking.
+      enum: [ticket, vip]
+    EntryStatus:
+      type: string
+      description: A confirmed booking is `active`, and a checked-in one is `used`.
+      enum: [active, pendingTransfer, used]
+    EntryReference:
+      type: object
+      required: [kind, id]
+      properties:
+        kind: {$ref: '#/components/schemas/EntryKind'}
+        id: {type: string, format: uuid}
+    CheckInEntry:
+      type: object
+      required: [kind, id, name, status, partySize, qrRevision]
+      properties:
+        kind: {$ref: '#/components/schemas/EntryKind'}
+        id: {type: string, format: uuid, description: The ID of the ticket or booking.}
+        name: {type: string, description: The ticket type or VIP area.}
+        status: {$ref: '#/components/schemas/EntryStatus'}
+        partySize: {type: integer, description: 1 for a ticket.}
+        remainingMinSpendCents: {type: integer, description: Only for a booking.}
+        usedAt: {type: string, format: date-time}
+        qrRevision: {type: string}
+    CheckInEvent:
+      type: object
+      required: [event, entries]
+      properties:
+        event: {$ref: '#/components/schemas/EventSummary'}
+        entries: {type: array, items: {$ref: '#/components/schemas/CheckInEntry'}}
+    AdmissionCounts:
+      type: object
+      description: Counts people, so a VIP booking counts as its party size.
+      required: [admittedCount, expectedCount]
+      properties:
+        admittedCount: {type: integer}
+        expectedCount: {type: integer, description: Includes the admitted guests.}
+    DoorEvent:
+      type: object
+      required: [event, isTonight, admissionStartsAt, admittedCount, expectedCount]
+      properties:
+        event: {$ref: '#/components/schemas/EventSummary'}
+        isTonight: {type: boolean}
+        admissionStartsAt: {type: string, format: date-time}
+        admittedCount: {type: integer}
+        expectedCount: {type: integer}
+    DoorEntry:
+      type: object
+      required: [kind, id, name, status, partySize]
+      properties:
+        kind: {$ref: '#/components/schemas/EntryKind'}
+        id: {type: string, format: uuid, description: The ID of the ticket or booking.}
+        name: {type: string, description: The ticket type or VIP area.}
+        status: {$ref: '#/components/schemas/EntryStatus'}
+        partySize: {type: integer, description: 1 for a ticket.}
+        remainingMinSpendCents: {type: integer, description: Only for a booking.}
+        usedAt: {type: string, format: date-time}
+        usedByName: {type: string}
+        usedByRole: {$ref: '#/components/schemas/Role'}
+    ScanInput:
+      type: object
+      required: [eventId, qrPayload]
+      properties:
+        eventId: {type: string, format: uuid}
+        qrPayload: {type: string, maxLength: 7089, description: The limit is the capacity of a QR code.}
+    ScanResult:
+      type: string
+      enum: [valid, alreadyUsed, wrongEvent, invalid]
+    ScanReason:
+      type: string
+      description: Why a result is `invalid`. `NOT_ENTRY_CODE` is a pay code or a voucher.
+      enum:
+        - QR_INVALID
+        - QR_EXPIRED
+        - NOT_ENTRY_CODE
+        - TRANSFER_PENDING
+        - TRANSFERRED
+        - REFUNDED
+        - NOT_CONFIRMED
+        - ADMISSION_NOT_STARTED
+        - EVENT_ENDED
+        - EVENT_CANCELLED
+      x-enum-varnames:
+        - QrInvalid
+        - QrExpired
+        - NotEntryCode
+        - TransferPending
+        - Transferred
+        - Refunded
+        - NotConfirmed
+        - AdmissionNotStarted
+        - EventEnded
+        - EventCancelled
+    ScanOutcome:
+      type: object
+      description: |
+        `valid` and `alreadyUsed` have `guestName`, `guestAge` (when known) and `entry`, and for a
+        ticket whose holder has a confirmed table also `vipTable`. `wrongEvent` has `guestName` and
+        `correctEvent`. `invalid` has `reason`, and `guestName` when the code is authentic and current.
+      required: [result]
+      properties:
+        result: {$ref: '#/components/schemas/ScanResult'}
+        reason: {$ref: '#/components/schemas/ScanReason'}
+        guestName: {type: string}
+        guestAge: {type: integer}
+        entry: {$ref: '#/components/schemas/DoorEntry'}
+        vipTable: {$ref: '#/components/schemas/DoorVipTable'}
+        correctEvent: {$ref: '#/components/schemas/EventSummary'}
+    DoorVipTable:
+      type: object
+      required: [areaName, partySize]
+      properties:
+        areaName: {type: string}
+        partySize: {type: integer}
+    Attendee:
+      type: object
+      required: [userId, displayName, maskedEmail, entries]
+      properties:
+        userId: {type: string, format: uuid}
+        displayName: {type: string}
+        maskedEmail: {type: string}
+        birthDate: {type: string, format: date}
+        age: {type: integer}
+        entries: {type: array, items: {$ref: '#/components/schemas/DoorEntry'}}
+    AttendeeSearchResult:
+      type: object
+      required: [items, hasMore]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Attendee'}}
+        hasMore: {type: boolean, description: More attendees match; a longer search narrows them.}
     SaleState:
       type: string
       description: Only `onSale` can be bought. `noTickets` is an event without ticket types.
@@ -856,6 +1002,49 @@ components:
         topupCents: {type: integer, description: 'In the current business night, net of reversals.'}
         pendingVipRequestCount: {type: integer}
         blockedWalletCount: {type: integer}
+    TicketStatus:
+      type: string
+      enum: [active, pendingTransfer, transferred, used, refunded]
+    Ticket:
+      type: object
+      required: [id, event, ticketTypeName, status, canShare, qrRevision]
+      properties:
+        id: {type: string, format: uuid}
+        event: {$ref: '#/components/schemas/EventSummary'}
+        ticketTypeName: {type: string}
+        status: {$ref: '#/components/schemas/TicketStatus'}
+        transferToEmail:
+          type: string
+          description: >-
+            The recipient of a pending or accepted transfer. A pending one expires at `event.startsAt`, when the ticket is active again.
+        usedAt: {type: string, format: date-time}
+        canShare: {type: boolean}
+        qrRevision: {type: string, description: Changes when fetched QR payloads become outdated.}
+    TicketOffer:
+      type: object
+      required: [ticketId, event, ticketTypeName, senderName]
+      properties:
+        ticketId: {type: string, format: uuid}
+        event: {$ref: '#/components/schemas/EventSummary'}
+        ticketTypeName: {type: string}
+        senderName: {type: string}
+    TicketOverview:
+      type: object
+      required: [tickets, offers]
+      properties:
+        tickets: {type: array, items: {$ref: '#/components/schemas/Ticket'}}
+        offers: {type: array, items: {$ref: '#/components/schemas/TicketOffer'}}
+    TicketPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Ticket'}}
+        nextCursor: {type: string}
+    TicketTransferInput:
+      type: object
+      required: [email]
+      properties:
+        email: {type: string, maxLength: 254}
     VenueInput:
       type: object
       required: [name, address, hours, timeZone, houseRules, phone, email]
@@ -1571,6 +1760,122 @@ paths:
       responses:
         '204': {description: Deleted.}
         default: {$ref: '#/components/responses/Refusal'}
+  /me/check-in:
+    get:
+      operationId: listCheckInEvents
+      summary: Lists tonight's events with the caller's tickets and confirmed VIP bookings for each.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The events, by door time.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/CheckInEvent'}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/events:
+    get:
+      operationId: listDoorEvents
+      summary: Lists the next 20 published events that have not ended, by door time, so tonight's come first.
+      x-roles: [door, admin]
+      responses:
+        '200':
+          description: The events.
+          content:
+            application/json:
+              schema: {type: array, items: {$ref: '#/components/schemas/DoorEvent'}}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/scan:
+    post:
+      operationId: scanEntryCode
+      summary: >-
+        Checks scanned text, and admits the guest when it is valid. Any text gets an outcome; only an unknown `eventId` is refused, with `NOT_FOUND`.
+      x-roles: [door, admin]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ScanInput'}
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScanOutcome'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/events/{id}/admissions:
+    get:
+      operationId: getAdmissionCounts
+      summary: Counts the admitted and expected guests of an event.
+      x-roles: [door, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdmissionCounts'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/events/{id}/attendees:
+    get:
+      operationId: searchAttendees
+      summary: >-
+        Finds up to 50 attendees by part of their name or address. A `search` under 2 characters finds nobody. Refusals are `ADMISSION_NOT_STARTED`, `EVENT_ENDED` and `EVENT_CANCELLED`.
+      x-roles: [door, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Search'
+      responses:
+        '200':
+          description: The attendees, by name.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AttendeeSearchResult'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/events/{id}/check-in:
+    post:
+      operationId: checkInManually
+      summary: >-
+        Admits a ticket or booking without its code, which cancels a pending transfer. The outcomes are those of a scan; an unknown entry is refused with `NOT_FOUND`.
+      x-roles: [door, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EntryReference'}
+      responses:
+        '200':
+          description: The outcome.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ScanOutcome'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /staff/events/{id}/undo-check-in:
+    post:
+      operationId: undoCheckIn
+      summary: >-
+        Makes an admitted ticket or booking valid again. Refusals are `NOT_CHECKED_IN`, `ADMISSION_NOT_STARTED`, `EVENT_ENDED` and `EVENT_CANCELLED`.
+      x-roles: [door, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EntryReference'}
+      responses:
+        '200':
+          description: The entry in status `active`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/DoorEntry'}
+        default: {$ref: '#/components/responses/Refusal'}
   /events:
     get:
       operationId: listEvents
@@ -1892,6 +2197,121 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/AdminOverview'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets:
+    get:
+      operationId: getTicketOverview
+      summary: Returns the caller's upcoming tickets and incoming transfer offers, soonest first.
+      x-roles: [guest, door, cashier, admin]
+      responses:
+        '200':
+          description: The tickets and offers.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketOverview'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/past:
+    get:
+      operationId: listPastTickets
+      summary: Lists the caller's ended, transferred and refunded tickets, latest event first.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/TicketPage'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}:
+    get:
+      operationId: getTicket
+      summary: Returns one of the caller's tickets, in any status.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ticket'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}/qr-payloads:
+    get:
+      operationId: getTicketQrPayloads
+      summary: >-
+        Returns a series for the next 5 minutes and one for the rest of the admission window, at most 24 hours of it. Fetch again when `qrRevision` changes or no series covers the current time. Refuses a transferred or refunded ticket with `TICKET_NOT_ACTIVE`.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The signed payloads.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/QrPayloads'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}/transfer:
+    post:
+      operationId: offerTicketTransfer
+      summary: >-
+        Offers a ticket to an address, with or without an account. Repeating the pending offer succeeds. Refusals are `TRANSFER_TO_SELF`, `TRANSFER_PENDING`, `TICKET_CHECKED_IN`, `TICKET_NOT_ACTIVE`, `EVENT_STARTED`, `EVENT_CANCELLED` and `RATE_LIMITED`.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/TicketTransferInput'}
+      responses:
+        '200':
+          description: The ticket in status `pendingTransfer`.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ticket'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}/accept:
+    post:
+      operationId: acceptTicketTransfer
+      summary: >-
+        Accepts the offer with this `ticketId`. A retry returns the same new ticket. Refusals are `NOT_FOUND` (the offer no longer exists), `PROFILE_REQUIRED`, `UNDER_AGE`, `EVENT_STARTED` and `EVENT_CANCELLED`.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The caller's new ticket, which has its own ID.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ticket'}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}/decline:
+    post:
+      operationId: declineTicketTransfer
+      summary: Returns an offered ticket to its sender. `NOT_FOUND` means that the offer no longer exists.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204': {description: Declined.}
+        default: {$ref: '#/components/responses/Refusal'}
+  /tickets/{id}/cancel:
+    post:
+      operationId: cancelTicketTransfer
+      summary: >-
+        Withdraws the caller's offer, and also succeeds when none is pending. Refusals are `TRANSFER_ALREADY_ACCEPTED` and `TICKET_NOT_ACTIVE`.
+      x-roles: [guest, door, cashier, admin]
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The ticket.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Ticket'}
         default: {$ref: '#/components/responses/Refusal'}
   /venues:
     get:
