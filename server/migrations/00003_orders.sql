@@ -17,11 +17,14 @@ CREATE TABLE orders (
     -- End of a card order's reservation.
     expires_at timestamptz,
     paid_at timestamptz,
-    refunded_at timestamptz
+    refunded_at timestamptz,
+    -- Differs from method when a card payment was credited to the wallet. NULL for a free order.
+    refunded_to payment_method
 );
 CREATE INDEX orders_user_id_index ON orders (user_id);
 CREATE INDEX orders_event_id_index ON orders (event_id);
 CREATE INDEX orders_expiry_index ON orders (expires_at) WHERE status = 'pending';
+CREATE UNIQUE INDEX orders_one_reservation_per_user ON orders (user_id, ticket_type_id) WHERE status = 'pending';
 
 CREATE TYPE vip_booking_status AS ENUM (
     'pendingPayment', 'requested', 'confirmed', 'declined', 'cancelled', 'checkedIn'
