@@ -1,4 +1,6 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 CREATE TYPE user_role AS ENUM ('guest', 'door', 'cashier', 'admin');
 
 CREATE TABLE users (
@@ -10,6 +12,33 @@ CREATE TABLE users (
     created_at timestamptz NOT NULL,
     deleted_at timestamptz
 );
+CREATE INDEX users_page_index ON users (created_at DESC, id DESC);
+CREATE INDEX users_staff_index ON users (role) WHERE role <> 'guest';
+CREATE INDEX users_email_search_index ON users USING gin (email gin_trgm_ops);
+CREATE INDEX users_display_name_search_index ON users USING gin (display_name gin_trgm_ops);
+
+CREATE TABLE otp_codes (
+    id uuid PRIMARY KEY,
+    email text NOT NULL,
+    -- Selects the allowance: a known device's own, or the address's shared one when empty.
+    device_token_hash bytea NOT NULL,
+    network_hash bytea NOT NULL,
+    code_hash bytea NOT NULL,
+    failed_attempt_count integer NOT NULL DEFAULT 0,
+    is_used boolean NOT NULL DEFAULT false,
+    created_at timestamptz NOT NULL
+);
+CREATE INDEX otp_codes_allowance_index ON otp_codes (email, device_token_hash, created_at);
+CREATE INDEX otp_codes_network_index ON otp_codes (network_hash, created_at);
+
+CREATE TABLE known_devices (
+    token_hash bytea NOT NULL,
+    user_id uuid NOT NULL REFERENCES users,
+    -- No foreign key: a device stays known after its session has ended.
+    latest_session_id uuid NOT NULL,
+    PRIMARY KEY (token_hash, user_id)
+);
+CREATE INDEX known_devices_user_id_index ON known_devices (user_id);
 
 CREATE TABLE sessions (
     id uuid PRIMARY KEY,
@@ -39,3 +68,5 @@ CREATE TABLE idempotency_keys (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (key, user_id, operation)
 );
+-- Rows arrive in time order, so a block-range index serves the clean-up at almost no cost per insert.
+CREATE INDEX idempotency_keys_created_at_index ON idempotency_keys USING brin (created_at);

@@ -36,7 +36,11 @@ type Actor struct {
 
 // CreateSession starts a session for userID and returns its token.
 func (s *Service) CreateSession(ctx context.Context, queries *sqlc.Queries, userID uuid.UUID) (string, error) {
-	sessionID, now := database.NewID(), s.clock.Now()
+	return s.insertSession(ctx, queries, database.NewID(), userID)
+}
+
+func (s *Service) insertSession(ctx context.Context, queries *sqlc.Queries, sessionID, userID uuid.UUID) (string, error) {
+	now := s.clock.Now()
 	err := queries.InsertSession(ctx, sqlc.InsertSessionParams{
 		ID: sessionID, UserID: userID, CreatedAt: now, ExpiresAt: now.Add(tokenLifetime),
 	})
