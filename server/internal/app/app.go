@@ -9,6 +9,7 @@ import (
 	_ "time/tzdata" // Venue zones must resolve on hosts without zone files.
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"nightjar/internal/auth"
 	"nightjar/internal/bonus"
@@ -17,6 +18,7 @@ import (
 	"nightjar/internal/content"
 	"nightjar/internal/database"
 	"nightjar/internal/event"
+	"nightjar/internal/health"
 	"nightjar/internal/httpapi"
 	"nightjar/internal/mail"
 	"nightjar/internal/media"
@@ -24,6 +26,7 @@ import (
 	"nightjar/internal/order"
 	"nightjar/internal/payment"
 	"nightjar/internal/qrcode"
+	"nightjar/internal/realtime"
 	"nightjar/internal/report"
 	"nightjar/internal/scheduler"
 	"nightjar/internal/ticket"
@@ -52,38 +55,56 @@ type App struct {
 	DB       *database.DB
 	Services httpapi.Services
 	Jobs     []scheduler.Job
+	Metrics  *prometheus.Registry
+
+	logger    *slog.Logger
+	publisher *realtime.Publisher
 }
 
 // New builds an instance without starting it.
 func New(dependencies Dependencies) (*App, error) {
-	db := database.New(dependencies.Pool, func(database.Change) {})
+	publisher := realtime.NewPublisher(dependencies.Pool, dependencies.Logger)
+	db := database.New(dependencies.Pool, publisher.PublishChange)
 	services := newServices(db, dependencies)
+	metrics := newMetricsRegistry(dependencies.Pool, services.Realtime)
 	handler, err := httpapi.NewHandler(services, httpapi.Options{
 		Clock:          dependencies.Clock,
 		Logger:         dependencies.Logger,
 		MediaDirectory: dependencies.MediaDirectory,
+		Metrics:        metrics,
 		TrustedProxies: dependencies.TrustedProxies,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create HTTP handler: %w", err)
 	}
 	jobs := slices.Concat(services.Auth.Jobs(), services.Media.Jobs(), services.Notifications.Jobs(),
-		services.Orders.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
-	return &App{Handler: handler, DB: db, Services: services, Jobs: jobs}, nil
+		services.Orders.Jobs(), services.Realtime.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
+	return &App{
+		Handler:   handler,
+		DB:        db,
+		Services:  services,
+		Jobs:      countJobRuns(metrics, jobs),
+		Metrics:   metrics,
+		logger:    dependencies.Logger,
+		publisher: publisher,
+	}, nil
 }
 
 func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
 	clock, signer := dependencies.Clock, qrcode.NewSigner(dependencies.QRSecret)
+	authService := auth.NewService(db, clock, dependencies.Mailer, dependencies.TokenSecret)
 	orders := order.NewService(db, clock, dependencies.PaymentProviders)
 	return httpapi.Services{
-		Auth:          auth.NewService(db, clock, dependencies.Mailer, dependencies.TokenSecret),
+		Auth:          authService,
 		Bonus:         bonus.NewService(db, clock, signer),
 		CheckIns:      checkin.NewService(db, clock, signer),
 		Content:       content.NewService(db, clock),
 		Events:        event.NewService(db, clock),
+		Health:        health.NewService(db),
 		Media:         media.NewService(db, clock, dependencies.MediaDirectory),
 		Notifications: notification.NewService(db, clock, dependencies.Mailer),
 		Orders:        orders,
+		Realtime:      realtime.NewHub(dependencies.Pool, authService, clock, dependencies.Logger),
 		Reports:       report.NewService(db, clock),
 		Tickets:       ticket.NewService(db, clock, signer),
 		Users:         user.NewService(db, clock),

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"net/http"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -16,18 +17,37 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		c.Header("X-Request-Id", requestID)
 		c.Next()
 
-		level := slog.LevelInfo
+		level := selectLogLevel(c)
+		if !logger.Enabled(c.Request.Context(), level) {
+			return
+		}
 		attributes := []slog.Attr{
 			slog.String("requestId", requestID),
 			slog.String("method", c.Request.Method),
 			slog.String("route", c.FullPath()),
 			slog.Int("status", c.Writer.Status()),
-			slog.Duration("duration", time.Since(startedAt)),
+			slog.Float64("durationMs", float64(time.Since(startedAt).Microseconds())/1000),
+		}
+		if _, isSignedIn := c.Get(actorKey); isSignedIn {
+			attributes = append(attributes, slog.String("userId", getActor(c).ID.String()))
 		}
 		if lastError := c.Errors.Last(); lastError != nil {
-			level = slog.LevelError
 			attributes = append(attributes, slog.String("error", lastError.Error()))
 		}
 		logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+	}
+}
+
+// selectLogLevel keeps the error level for faults of the server itself.
+func selectLogLevel(c *gin.Context) slog.Level {
+	switch status := c.Writer.Status(); {
+	case status == http.StatusServiceUnavailable:
+		return slog.LevelWarn
+	case status >= http.StatusInternalServerError:
+		return slog.LevelError
+	case c.FullPath() == "/healthz" || c.FullPath() == "/readyz":
+		return slog.LevelDebug
+	default:
+		return slog.LevelInfo
 	}
 }

@@ -98,8 +98,7 @@ func abortWithError(c *gin.Context, err error) {
 		refusal, isRefusal = apperror.NewInvalidField("body", "text must be UTF-8 without U+0000"), true
 	}
 	if !isRefusal {
-		_ = c.Error(err)
-		c.AbortWithStatusJSON(http.StatusInternalServerError, api.ErrorBody{Code: api.ErrorCodeInternalError, Message: "internal server error"})
+		abortWithFault(c, err)
 		return
 	}
 	c.AbortWithStatusJSON(statusByKind[refusal.Kind], api.ErrorBody{Code: refusal.Code, Message: refusal.Message, Fields: refusal.Fields})

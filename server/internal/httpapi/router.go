@@ -8,6 +8,7 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"nightjar/api"
 	"nightjar/internal/apperror"
@@ -17,9 +18,11 @@ import (
 	"nightjar/internal/clock"
 	"nightjar/internal/content"
 	"nightjar/internal/event"
+	"nightjar/internal/health"
 	"nightjar/internal/media"
 	"nightjar/internal/notification"
 	"nightjar/internal/order"
+	"nightjar/internal/realtime"
 	"nightjar/internal/report"
 	"nightjar/internal/ticket"
 	"nightjar/internal/user"
@@ -35,9 +38,11 @@ type Services struct {
 	CheckIns      *checkin.Service
 	Content       *content.Service
 	Events        *event.Service
+	Health        *health.Service
 	Media         *media.Service
 	Notifications *notification.Service
 	Orders        *order.Service
+	Realtime      *realtime.Hub
 	Reports       *report.Service
 	Tickets       *ticket.Service
 	Users         *user.Service
@@ -51,6 +56,7 @@ type Options struct {
 	Clock          clock.Clock
 	Logger         *slog.Logger
 	MediaDirectory string
+	Metrics        prometheus.Registerer
 	TrustedProxies []string
 }
 
@@ -82,7 +88,9 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies %q: %w", options.TrustedProxies, err)
 	}
-	router.Use(logRequests(options.Logger), gin.CustomRecoveryWithWriter(nil, recoverPanic))
+	// Recovery comes last, so that the other middleware sees a panic as a 500 response.
+	router.Use(logRequests(options.Logger), measureRequests(options.Metrics), handlers.compressReads(),
+		gin.CustomRecoveryWithWriter(nil, recoverPanic))
 	router.NoRoute(func(c *gin.Context) { abortWithError(c, apperror.NewNotFound("route")) })
 	registerMediaFiles(router, options.MediaDirectory)
 	RegisterHandlersWithOptions(router.Group("", handlers.authorize, validateRequest), handlers, GinServerOptions{

@@ -4,6 +4,7 @@ package scheduler
 import (
 	"context"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -16,18 +17,24 @@ type Job struct {
 	Run      func(ctx context.Context) error
 }
 
-// RunJobs runs each job at its interval until ctx ends, then waits for the running ones.
+// RunJobs runs each job at once and then at its interval until ctx ends, and waits for the running
+// ones. The first run catches up on the work that became due while the server was down.
 func RunJobs(ctx context.Context, logger *slog.Logger, jobs []Job) {
 	cronLogger := cron.PrintfLogger(slog.NewLogLogger(logger.Handler(), slog.LevelError))
-	runner := cron.New(cron.WithChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger)))
+	wrappers := cron.NewChain(cron.SkipIfStillRunning(cronLogger), cron.Recover(cronLogger))
+	runner := cron.New()
+	var firstRuns sync.WaitGroup
 	for _, job := range jobs {
-		runner.Schedule(cron.Every(job.Interval), cron.FuncJob(func() {
+		cronJob := wrappers.Then(cron.FuncJob(func() {
 			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
 				logger.ErrorContext(ctx, "job failed", "job", job.Name, "error", err)
 			}
 		}))
+		runner.Schedule(cron.Every(job.Interval), cronJob)
+		firstRuns.Go(cronJob.Run)
 	}
 	runner.Start()
 	<-ctx.Done()
 	<-runner.Stop().Done()
+	firstRuns.Wait()
 }

@@ -9,9 +9,9 @@ SELECT pg_notify(sqlc.arg(channel)::text, payload) FROM unnest(sqlc.arg(payloads
 
 -- name: ListRemainingStock :many
 -- A draft's ticket types are not public.
-SELECT ticket_types.event_id, ticket_types.id, (ticket_types.stock - ticket_types.sold)::integer AS remaining
+SELECT ticket_types.id, (ticket_types.stock - ticket_types.sold)::integer AS remaining
 FROM ticket_types JOIN events ON events.id = ticket_types.event_id
-WHERE ticket_types.event_id = ANY(sqlc.arg(event_ids)::uuid[]) AND events.status <> 'draft'
+WHERE ticket_types.event_id = $1 AND events.status <> 'draft'
 ORDER BY ticket_types.id;
 
 -- name: CountAdmittedPeople :one
