@@ -5,7 +5,7 @@ paths:
       summary: >-
         Stores a JPEG, PNG or WebP image for a flyer, photo or post. An image that nothing uses is
         deleted after a day. Refuses with `BODY_TOO_LARGE` (over 15 MB), `IMAGE_TOO_LARGE` (over 50
-        megapixels), `IMAGE_UNSUPPORTED` (another format) and `IMAGE_CORRUPT`.
+        megapixels or 30,000 pixels a side), `IMAGE_UNSUPPORTED` (another format) and `IMAGE_CORRUPT`.
       x-roles: [admin]
       requestBody:
         required: true
