@@ -14,6 +14,7 @@ CREATE TABLE notifications (
     read_at timestamptz
 );
 CREATE INDEX notifications_page_index ON notifications (user_id, created_at DESC, id DESC);
+CREATE INDEX notifications_unread_index ON notifications (user_id) WHERE read_at IS NULL;
 
 CREATE TABLE email_outbox (
     id uuid PRIMARY KEY,
@@ -25,3 +26,11 @@ CREATE TABLE email_outbox (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX email_outbox_due_index ON email_outbox (next_attempt_at);
+
+CREATE TABLE sent_reminders (
+    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    -- Part of the key, so a postponed event gets a new reminder.
+    doors_at timestamptz NOT NULL,
+    user_id uuid NOT NULL REFERENCES users,
+    PRIMARY KEY (event_id, doors_at, user_id)
+);

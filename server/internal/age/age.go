@@ -24,9 +24,9 @@ func CalculateYears(birthDate, now time.Time, timeZone string) (int, error) {
 	if err != nil {
 		return 0, fmt.Errorf("load time zone %q: %w", timeZone, err)
 	}
-	localNow := now.In(location)
-	years := localNow.Year() - birthDate.Year()
-	if localNow.Before(time.Date(localNow.Year(), birthDate.Month(), birthDate.Day(), 0, 0, 0, 0, location)) {
+	year, month, day := now.In(location).Date()
+	years := year - birthDate.Year()
+	if month < birthDate.Month() || month == birthDate.Month() && day < birthDate.Day() {
 		years--
 	}
 	return years, nil

@@ -20,11 +20,10 @@ import (
 const (
 	otpCodeLifetime = 10 * time.Minute
 	otpCodeRange    = 1_000_000
-	// otpSendTimeout ends before the app's own timeout of 15 s, so the app receives the refusal.
-	otpSendTimeout = 12 * time.Second
 )
 
-var errMailUnavailable = apperror.New(apperror.KindUnavailable, api.ErrorCodeMailUnavailable,
+// ErrMailUnavailable is returned together with the mailer's error.
+var ErrMailUnavailable = apperror.New(apperror.KindUnavailable, api.ErrorCodeMailUnavailable,
 	"the mail server did not accept the sign-in code")
 
 // RequestOTPCode mails a new sign-in code, which replaces the previous one of the same allowance.
@@ -64,9 +63,7 @@ func (s *Service) RequestOTPCode(ctx context.Context, input api.OTPRequestInput,
 
 // sendOTPCode mails a stored code. An unsent code is deleted, so an outage uses up no allowance.
 func (s *Service) sendOTPCode(ctx context.Context, codeID uuid.UUID, email, otpCode string) error {
-	sendContext, cancel := context.WithTimeout(ctx, otpSendTimeout)
-	defer cancel()
-	err := s.mailer.Send(sendContext, mail.Message{
+	err := s.mailer.Send(ctx, mail.Message{
 		Recipient: email,
 		Subject:   "Your Nightjar sign-in code",
 		Body: fmt.Sprintf("Enter this code in the app. It works once, within %.0f minutes.\n\n"+
@@ -74,7 +71,7 @@ func (s *Service) sendOTPCode(ctx context.Context, codeID uuid.UUID, email, otpC
 		OTPCode: otpCode,
 	})
 	if err != nil {
-		return errors.Join(errMailUnavailable, err, s.db.DeleteUnsentOTPCode(ctx, codeID))
+		return errors.Join(ErrMailUnavailable, err, s.db.DeleteUnsentOTPCode(ctx, codeID))
 	}
 	return nil
 }

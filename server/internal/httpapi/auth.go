@@ -2,16 +2,22 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
 
 	"nightjar/api"
+	"nightjar/internal/auth"
 )
 
 func (s *server) RequestOTPCode(c *gin.Context) {
 	respondToBody(c, http.StatusNoContent, func(ctx context.Context, input api.OTPRequestInput) (noContent, error) {
-		return noContent{}, s.Auth.RequestOTPCode(ctx, input, c.ClientIP())
+		err := s.Auth.RequestOTPCode(ctx, input, c.ClientIP())
+		if errors.Is(err, auth.ErrMailUnavailable) {
+			_ = c.Error(err) // Unlike other refusals, its cause belongs in the log.
+		}
+		return noContent{}, err
 	})
 }
 

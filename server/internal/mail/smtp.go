@@ -8,9 +8,14 @@ import (
 	"net/mail"
 	"strings"
 	texttemplate "text/template"
+	"time"
 
 	gomail "github.com/wneessen/go-mail"
 )
+
+// smtpTimeout limits the connection, the handshake and the transfer, each. It is below the app's
+// timeout of 15 s, so a sign-in is refused in time when the server stops answering.
+const smtpTimeout = 10 * time.Second
 
 //go:embed templates
 var templateFiles embed.FS
@@ -45,7 +50,7 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 	if _, err := mail.ParseAddress(config.From); err != nil {
 		return nil, fmt.Errorf("parse SMTP sender %q: %w", config.From, err)
 	}
-	options := []gomail.Option{gomail.WithPort(config.Port)}
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(smtpTimeout)}
 	authType := gomail.SMTPAuthAutoDiscover
 	switch config.Security {
 	case "starttls":
@@ -75,7 +80,13 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return err
 	}
-	if err := m.client.DialAndSendWithContext(ctx, email); err != nil {
+	connection, err := m.client.DialToSMTPClientWithContext(ctx)
+	if err != nil {
+		return fmt.Errorf("connect to SMTP server %s: %w", m.client.ServerAddr(), err)
+	}
+	// A failed QUIT does not undo the delivery, and reporting it would cause a duplicate.
+	defer func() { _ = m.client.CloseWithSMTPClient(connection) }()
+	if err := m.client.SendWithSMTPClient(connection, email); err != nil {
 		return fmt.Errorf("send e-mail through %s: %w", m.client.ServerAddr(), err)
 	}
 	return nil

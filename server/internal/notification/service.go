@@ -2,6 +2,8 @@
 package notification
 
 import (
+	"time"
+
 	"nightjar/internal/clock"
 	"nightjar/internal/database"
 	"nightjar/internal/mail"
@@ -22,5 +24,8 @@ func NewService(db *database.DB, clock clock.Clock, mailer mail.Mailer) *Service
 
 // Jobs returns the periodic work of this package.
 func (s *Service) Jobs() []scheduler.Job {
-	return nil
+	return []scheduler.Job{
+		{Name: "record event reminders", Interval: time.Minute, Run: s.RecordReminders},
+		{Name: "deliver e-mail outbox", Interval: 5 * time.Second, Run: s.DeliverOutbox},
+	}
 }
