@@ -2,6 +2,8 @@
 package ticket
 
 import (
+	"time"
+
 	"nightjar/internal/clock"
 	"nightjar/internal/database"
 	"nightjar/internal/qrcode"
@@ -22,5 +24,8 @@ func NewService(db *database.DB, clock clock.Clock, signer *qrcode.Signer) *Serv
 
 // Jobs returns the periodic work of this package.
 func (s *Service) Jobs() []scheduler.Job {
-	return nil
+	return []scheduler.Job{
+		{Name: "expire ticket transfers", Interval: time.Minute, Run: s.ExpireTransfers},
+		{Name: "delete old transfer offers", Interval: time.Hour, Run: s.DeleteOldOffers},
+	}
 }

@@ -1,0 +1,141 @@
+package checkin
+
+import (
+	"context"
+	"time"
+
+	"nightjar/api"
+	"nightjar/internal/age"
+	"nightjar/internal/apperror"
+	"nightjar/internal/auth"
+	"nightjar/internal/database"
+	"nightjar/internal/database/sqlc"
+	"nightjar/internal/event"
+	"nightjar/internal/ticket"
+)
+
+var errAdmissionNotStarted = apperror.NewConflict(api.ErrorCodeAdmissionNotStarted, "admission starts 2 hours before doorsAt")
+
+var reasonsByAdmissionError = map[error]api.ScanReason{
+	event.ErrCancelled:     api.ScanReasonEventCancelled,
+	event.ErrEnded:         api.ScanReasonEventEnded,
+	errAdmissionNotStarted: api.ScanReasonAdmissionNotStarted,
+}
+
+var reasonsByStatus = map[api.EntryStatus]api.ScanReason{
+	api.EntryStatusPendingTransfer: api.ScanReasonTransferPending,
+	statusTransferred:              api.ScanReasonTransferred,
+	statusRefunded:                 api.ScanReasonRefunded,
+	statusNotConfirmed:             api.ScanReasonNotConfirmed,
+}
+
+// attempt is one scan or manual check-in.
+type attempt struct {
+	staff auth.Actor
+	// event is the one that the staff member selected.
+	event    api.EventSummary
+	now      time.Time
+	isManual bool
+}
+
+// admit applies the door's rules to a locked entry, and consumes it when the result is valid.
+func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
+	entry := row.DoorEntry
+	if entry.EventID != a.event.ID {
+		correctEvent, err := event.GetSummary(ctx, tx.Queries, entry.EventID)
+		return api.ScanOutcome{Result: api.ScanResultWrongEvent, GuestName: &row.HolderName, CorrectEvent: &correctEvent}, err
+	}
+	status := resolveStatus(entry, a.event, a.now)
+	if a.isManual && status == api.EntryStatusPendingTransfer {
+		status = api.EntryStatusActive
+	}
+	if reason, isRefused := a.findRefusalReason(status); isRefused {
+		return api.ScanOutcome{Result: api.ScanResultInvalid, Reason: &reason, GuestName: &row.HolderName}, nil
+	}
+	if status == api.EntryStatusUsed {
+		return a.describeGuest(api.ScanResultAlreadyUsed, row)
+	}
+	if err := markUsed(ctx, tx, entry, a.staff.ID, a.now); err != nil {
+		return api.ScanOutcome{}, err
+	}
+	if err := ticket.NotifyOfferEnded(ctx, tx, entry.TransferToEmail, a.event, a.now); err != nil {
+		return api.ScanOutcome{}, err
+	}
+	row.DoorEntry.UsedAt, row.UsedByName, row.UsedByRole = &a.now, &a.staff.DisplayName, new(sqlc.UserRole(a.staff.Role))
+	return a.describeGuest(api.ScanResultValid, row)
+}
+
+func (a attempt) findRefusalReason(status api.EntryStatus) (reason api.ScanReason, isRefused bool) {
+	if err := requireAdmissionOpen(a.event, a.now); err != nil {
+		return reasonsByAdmissionError[err], true
+	}
+	reason, isRefused = reasonsByStatus[status]
+	return reason, isRefused
+}
+
+// describeGuest returns the outcome for an entry that is used, by this attempt or an earlier one.
+func (a attempt) describeGuest(result api.ScanResult, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
+	guestAge, err := calculateAge(row.HolderBirthDate, a.event, a.now)
+	outcome := api.ScanOutcome{
+		Result:    result,
+		GuestName: &row.HolderName,
+		GuestAge:  guestAge,
+		Entry:     new(convertEntry(row.DoorEntry, api.EntryStatusUsed, row.UsedByName, row.UsedByRole)),
+	}
+	if row.TableAreaName != nil && row.TablePartySize != nil {
+		outcome.VIPTable = &api.DoorVIPTable{AreaName: *row.TableAreaName, PartySize: *row.TablePartySize}
+	}
+	return outcome, err
+}
+
+// record stores the attempt. entry is nil when the scanned text identified none.
+func (a attempt) record(ctx context.Context, tx *database.Tx, entry *sqlc.DoorEntry, outcome api.ScanOutcome) error {
+	checkIn := sqlc.InsertCheckInParams{
+		ID:        database.NewID(),
+		EventID:   a.event.ID,
+		StaffID:   a.staff.ID,
+		Result:    sqlc.ScanResult(outcome.Result),
+		Reason:    (*string)(outcome.Reason),
+		IsManual:  a.isManual,
+		CreatedAt: a.now,
+	}
+	if entry != nil && isBooking(*entry) {
+		checkIn.VIPBookingID = &entry.ID
+	} else if entry != nil {
+		checkIn.TicketID = &entry.ID
+	}
+	return tx.Pipelined.InsertCheckIn(ctx, checkIn)
+}
+
+// requireAdmissionOpen returns nil or a key of reasonsByAdmissionError.
+func requireAdmissionOpen(summary api.EventSummary, now time.Time) error {
+	switch {
+	case summary.Status == api.EventStatusCancelled:
+		return event.ErrCancelled
+	case !now.Before(summary.EndsAt):
+		return event.ErrEnded
+	case now.Before(getAdmissionStart(summary)):
+		return errAdmissionNotStarted
+	}
+	return nil
+}
+
+func getAdmissionStart(summary api.EventSummary) time.Time {
+	return summary.DoorsAt.Add(-event.AdmissionLeadTime)
+}
+
+// requireVisible hides a draft, which only the admin's operations show.
+func requireVisible(summary api.EventSummary, err error) (api.EventSummary, error) {
+	if err == nil && summary.Status == api.EventStatusDraft {
+		return api.EventSummary{}, event.ErrNotFound
+	}
+	return summary, err
+}
+
+func calculateAge(birthDate *time.Time, summary api.EventSummary, now time.Time) (*int, error) {
+	if birthDate == nil {
+		return nil, nil
+	}
+	years, err := age.CalculateYears(*birthDate, now, summary.TimeZone)
+	return &years, err
+}

@@ -1,0 +1,44 @@
+package ticket
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"nightjar/internal/database"
+	"nightjar/internal/database/sqlc"
+)
+
+// ExpireTransfers returns each ticket that is still pending at its event's start to its sender.
+func (s *Service) ExpireTransfers(ctx context.Context) error {
+	ticketIDs, err := s.db.ListExpiredTransferTicketIDs(ctx, s.clock.Now())
+	if err != nil {
+		return fmt.Errorf("list expired transfers: %w", err)
+	}
+	var failures []error
+	for _, ticketID := range ticketIDs {
+		if err := s.expireTransfer(ctx, ticketID); err != nil {
+			failures = append(failures, fmt.Errorf("expire transfer of ticket %s: %w", ticketID, err))
+		}
+	}
+	return errors.Join(failures...)
+}
+
+func (s *Service) expireTransfer(ctx context.Context, ticketID uuid.UUID) error {
+	return s.db.RunInTransaction(ctx, func(tx *database.Tx) error {
+		ticket, err := s.lockTicket(ctx, tx, ticketID)
+		if err != nil {
+			return err
+		}
+		// Another instance, a scan or an edit of the event may have preceded the lock.
+		if ticket.Status != sqlc.TicketStatusPendingTransfer || !IsTransferClosed(ticket.event, ticket.now) {
+			return nil
+		}
+		if err := withdrawOffer(ctx, tx, ticket); err != nil {
+			return err
+		}
+		return notifyExpired(ctx, tx, ticket)
+	})
+}
