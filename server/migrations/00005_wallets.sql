@@ -8,6 +8,7 @@ CREATE TABLE wallets (
     -- Money that a store took back and the balance did not cover. A positive value blocks the wallet.
     shortfall_cents bigint NOT NULL DEFAULT 0 CHECK (shortfall_cents >= 0)
 ) WITH (fillfactor = 80);
+CREATE INDEX wallets_blocked_index ON wallets (user_id) WHERE shortfall_cents > 0;
 
 CREATE TYPE wallet_transaction_type AS ENUM (
     'topup', 'payment', 'refund', 'coinRedeem', 'prize', 'reversal', 'payout', 'chargeback', 'forfeit'
@@ -34,6 +35,8 @@ CREATE TABLE wallet_transactions (
 );
 CREATE INDEX wallet_transactions_history_index ON wallet_transactions (user_id, sequence_number DESC);
 CREATE INDEX wallet_transactions_created_at_index ON wallet_transactions (created_at);
+CREATE INDEX wallet_transactions_staff_index ON wallet_transactions (staff_id, created_at)
+WHERE staff_id IS NOT NULL;
 CREATE UNIQUE INDEX wallet_transactions_reversed_once ON wallet_transactions (reversed_transaction_id)
 WHERE reversed_transaction_id IS NOT NULL;
 

@@ -13,10 +13,13 @@ import (
 	"nightjar/internal/database/sqlc"
 )
 
-var errBlocked = apperror.NewConflict(api.ErrorCodeWalletBlocked, "the wallet is blocked until its shortfall is settled")
+var (
+	errInsufficientBalance = apperror.NewConflict(api.ErrorCodeInsufficientBalance, "Insufficient balance")
+	errBlocked             = apperror.NewConflict(api.ErrorCodeWalletBlocked, "the wallet is blocked until its shortfall is settled")
+)
 
 var ledgerConstraintErrors = database.ConstraintErrors{
-	"wallets_balance_not_negative":     apperror.NewConflict(api.ErrorCodeInsufficientBalance, "Insufficient balance"),
+	"wallets_balance_not_negative":     errInsufficientBalance,
 	"wallets_coins_not_negative":       apperror.NewConflict(api.ErrorCodeInsufficientCoins, "Insufficient coins"),
 	"wallet_transactions_venue_exists": apperror.NewNotFound("venue"),
 }

@@ -1,0 +1,127 @@
+package wallet
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"nightjar/api"
+	"nightjar/internal/audit"
+	"nightjar/internal/database"
+	"nightjar/internal/database/sqlc"
+	"nightjar/internal/idempotency"
+)
+
+const centsPerEuro = 100
+
+// ChargeWallet debits a scanned wallet, and credits 1 coin per full euro.
+func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.ChargeInput) (api.CashierReceipt, error) {
+	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		if err != nil {
+			return api.CashierReceipt{}, err
+		}
+		return s.appendCashierEntry(ctx, tx, staffID, guest, Entry{
+			Type:        sqlc.WalletTransactionTypePayment,
+			AmountCents: -input.AmountCents,
+			CoinsDelta:  input.AmountCents / centsPerEuro,
+			VenueID:     &input.VenueID,
+		})
+	})
+}
+
+// TopUpWalletAtVenue credits a scanned wallet with money that the cashier has taken.
+func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.VenueTopUpInput) (api.CashierReceipt, error) {
+	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		if err != nil {
+			return api.CashierReceipt{}, err
+		}
+		return s.appendCashierEntry(ctx, tx, staffID, guest, Entry{
+			Type:        sqlc.WalletTransactionTypeTopup,
+			AmountCents: input.AmountCents,
+			VenueID:     &input.VenueID,
+			Tender:      new(sqlc.Tender(input.Tender)),
+		})
+	})
+}
+
+// PayOutWallet debits a scanned wallet's whole balance.
+func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.PayoutInput) (api.CashierReceipt, error) {
+	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		switch {
+		case err != nil:
+			return api.CashierReceipt{}, err
+		case guest.ShortfallCents > 0:
+			return api.CashierReceipt{}, errBlocked
+		case guest.BalanceCents == 0:
+			return api.CashierReceipt{}, errEmpty
+		}
+		receipt, err := s.appendCashierEntry(ctx, tx, staffID, guest, Entry{
+			Type:        sqlc.WalletTransactionTypePayout,
+			AmountCents: -guest.BalanceCents,
+			VenueID:     &input.VenueID,
+			Tender:      new(sqlc.Tender(input.Tender)),
+		})
+		if err != nil {
+			return api.CashierReceipt{}, err
+		}
+		return receipt, audit.Record(ctx, tx, audit.Entry{
+			ActorID:       &staffID,
+			Action:        audit.ActionWalletPaidOut,
+			SubjectUserID: &guest.UserID,
+			Detail:        fmt.Sprintf("%s (%s)", formatCents(guest.BalanceCents), input.Tender),
+			CreatedAt:     receipt.CreatedAt,
+		})
+	})
+}
+
+// ResolveCashierRequest returns the receipt of a request that went through. Otherwise it voids the
+// request's key by storing a null result under an empty hash, which no request matches.
+func (s *Service) ResolveCashierRequest(ctx context.Context, staffID uuid.UUID, pending api.PendingCashierRequest) (api.CashierRequestOutcome, error) {
+	request := idempotency.Request{
+		Key:        pending.IdempotencyKey,
+		UserID:     staffID,
+		Operation:  string(pending.Operation),
+		Hash:       []byte{},
+		ReceivedAt: s.clock.Now(),
+	}
+	var receipt *api.CashierReceipt
+	err := s.db.RunInTransaction(ctx, func(tx *database.Tx) error {
+		stored, err := idempotency.LockKey(ctx, tx, request)
+		if database.IsNoRows(err) {
+			return idempotency.StoreResult(ctx, tx, request, nil)
+		}
+		if err != nil {
+			return err
+		}
+		return json.Unmarshal(stored.Response, &receipt)
+	})
+	if err != nil {
+		return api.CashierRequestOutcome{}, fmt.Errorf("resolve idempotency key %s: %w", request.Key, err)
+	}
+	if receipt == nil {
+		return api.CashierRequestOutcome{Status: api.CashierRequestOutcomeStatusVoided}, nil
+	}
+	return api.CashierRequestOutcome{Status: api.CashierRequestOutcomeStatusCompleted, Receipt: receipt}, nil
+}
+
+// appendCashierEntry completes entry with the guest, the staff member and the time, and appends it.
+func (s *Service) appendCashierEntry(ctx context.Context, tx *database.Tx, staffID uuid.UUID, guest account, entry Entry) (api.CashierReceipt, error) {
+	entry.UserID, entry.StaffID, entry.CreatedAt = guest.UserID, &staffID, s.clock.Now()
+	transaction, err := AppendEntry(ctx, tx, entry)
+	if err != nil {
+		return api.CashierReceipt{}, err
+	}
+	return api.CashierReceipt{
+		TransactionID: transaction.ID,
+		Type:          api.WalletTransactionType(transaction.Type),
+		GuestName:     guest.displayName,
+		AmountCents:   transaction.AmountCents,
+		CoinsDelta:    transaction.CoinsDelta,
+		CreatedAt:     transaction.CreatedAt,
+	}, nil
+}
