@@ -17,7 +17,10 @@ import (
 // reservationDuration leaves the expiry job time to release the stock within 10 minutes.
 const reservationDuration = 10*time.Minute - 5*time.Second
 
-var errCardUnavailable = apperror.NewConflict(api.ErrorCodeCardPaymentUnavailable, "the card provider is not configured")
+var (
+	errOrderNotFound   = apperror.NewNotFound("order")
+	errCardUnavailable = apperror.NewConflict(api.ErrorCodeCardPaymentUnavailable, "the card provider is not configured")
+)
 
 // RequireExpectedTotal refuses an order whose total differs from the one that the guest saw.
 func RequireExpectedTotal(expectedTotalCents, totalCents int) error {
@@ -46,6 +49,18 @@ func DescribeOrder(order sqlc.Order) api.Order {
 		description.ProductID, description.ExpiresAt = new(formatProductID(order)), order.ExpiresAt
 	}
 	return description
+}
+
+// GetOrder returns one of the orders of userID.
+func (s *Service) GetOrder(ctx context.Context, userID, orderID uuid.UUID) (api.Order, error) {
+	order, err := s.db.GetOrder(ctx, orderID)
+	if err != nil {
+		return api.Order{}, database.TranslateNoRows(err, "order")
+	}
+	if order.UserID != userID {
+		return api.Order{}, errOrderNotFound
+	}
+	return DescribeOrder(order), nil
 }
 
 // orderDraft is an order before it has an ID and a status.

@@ -2,6 +2,11 @@
 package order
 
 import (
+	"maps"
+	"slices"
+	"time"
+
+	"nightjar/api"
 	"nightjar/internal/clock"
 	"nightjar/internal/database"
 	"nightjar/internal/payment"
@@ -22,5 +27,18 @@ func NewService(db *database.DB, clock clock.Clock, providers payment.Providers)
 
 // Jobs returns the periodic work of this package.
 func (s *Service) Jobs() []scheduler.Job {
-	return nil
+	return []scheduler.Job{
+		{Name: "release expired reservations", Interval: 2 * time.Second, Run: s.ReleaseExpiredReservations},
+		{Name: "refund cancelled events", Interval: 2 * time.Second, Run: s.RefundCancelledEvents},
+		{Name: "settle store purchases", Interval: 2 * time.Second, Run: s.SettlePurchases},
+		{Name: "notify waiting lists", Interval: 5 * time.Second, Run: s.NotifyWaitlists},
+		{Name: "delete ended waiting lists", Interval: time.Hour, Run: s.deleteEndedWaitlists},
+	}
+}
+
+// ListCardProviders returns the names of the configured providers.
+func (s *Service) ListCardProviders() []api.CardProvider {
+	return database.MapRows(slices.Sorted(maps.Keys(s.providers)), func(name payment.ProviderName) api.CardProvider {
+		return api.CardProvider(name)
+	})
 }
