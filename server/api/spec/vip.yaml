@@ -305,9 +305,7 @@ components:
         depositCents: { type: integer }
         depositState: { $ref: '#/components/schemas/VipDepositState' }
         minSpendCents: { type: integer }
-        remainingMinSpendCents:
-          type: integer
-          description: The minimum spend less the deposit and the guest's wallet charges at the venue during the event.
+        remainingMinSpendCents: { type: integer, description: The minimum spend less the deposit. }
         isCancellable: { type: boolean }
         cancellationRefundCents: { type: integer, description: What cancelling at the time of this response would refund. }
         refundableUntil: { type: string, format: date-time, description: Cancelling refunds only before this instant. }

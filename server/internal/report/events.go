@@ -86,17 +86,15 @@ func sumEvents(ctx context.Context, queries *sqlc.Queries, eventIDs []uuid.UUID)
 	}), nil
 }
 
+// sumTicketSales uses the default interval, like the orders' ledger entries, which have no venue.
 func sumTicketSales(ctx context.Context, queries *sqlc.Queries, night night) (sales api.ReportTicketSales, err error) {
-	groups, err := queries.SumTicketOrdersByQuarterHour(ctx, sqlc.SumTicketOrdersByQuarterHourParams{
-		StartsAt: night.span.start, EndsAt: night.span.end,
+	groups, err := queries.SumTicketOrders(ctx, sqlc.SumTicketOrdersParams{
+		StartsAt: night.defaultInterval.start, EndsAt: night.defaultInterval.end,
 	})
 	if err != nil {
-		return sales, fmt.Errorf("sum ticket orders from %s: %w", night.span.start, err)
+		return sales, fmt.Errorf("sum ticket orders from %s: %w", night.defaultInterval.start, err)
 	}
 	for _, group := range groups {
-		if !night.getInterval(&group.VenueID).contains(group.QuarterHour) {
-			continue
-		}
 		switch {
 		case group.Method == sqlc.PaymentMethodCard:
 			addToTicketTotals(&sales.Card, group)
@@ -110,7 +108,7 @@ func sumTicketSales(ctx context.Context, queries *sqlc.Queries, night night) (sa
 	return sales, nil
 }
 
-func addToTicketTotals(totals *api.ReportTicketTotals, group sqlc.SumTicketOrdersByQuarterHourRow) {
+func addToTicketTotals(totals *api.ReportTicketTotals, group sqlc.SumTicketOrdersRow) {
 	if group.IsRefund {
 		totals.RefundedCount += group.TicketCount
 		totals.RefundedCents += group.TotalCents

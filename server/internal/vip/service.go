@@ -2,6 +2,8 @@
 package vip
 
 import (
+	"time"
+
 	"nightjar/internal/clock"
 	"nightjar/internal/database"
 	"nightjar/internal/order"
@@ -24,5 +26,5 @@ func NewService(db *database.DB, clock clock.Clock, signer *qrcode.Signer, order
 
 // Jobs returns the periodic work of this package.
 func (s *Service) Jobs() []scheduler.Job {
-	return nil
+	return []scheduler.Job{{Name: "declineUnansweredVIPRequests", Interval: 30 * time.Second, Run: s.declineUnansweredRequests}}
 }

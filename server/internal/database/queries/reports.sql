@@ -26,19 +26,16 @@ SELECT coalesce(sum(amount_cents), 0)::bigint FROM wallet_transactions WHERE cre
 SELECT ((SELECT coalesce(sum(balance_cents), 0) FROM wallets)
     - (SELECT coalesce(sum(amount_cents), 0) FROM wallet_transactions WHERE created_at >= @instant))::bigint;
 
--- name: SumTicketOrdersByQuarterHour :many
-SELECT date_bin('15 minutes', movement.occurred_at, sqlc.arg(starts_at)::timestamptz)::timestamptz AS quarter_hour,
-    events.venue_id, movement.method, movement.is_refund::boolean AS is_refund,
-    sum(movement.quantity)::bigint AS ticket_count, sum(movement.total_cents)::bigint AS total_cents
-FROM (
-    SELECT paid_at AS occurred_at, false AS is_refund, event_id, method, quantity, total_cents FROM orders
-    WHERE kind = 'tickets' AND paid_at >= sqlc.arg(starts_at)::timestamptz AND paid_at < sqlc.arg(ends_at)::timestamptz
-    UNION ALL
-    SELECT refunded_at, true, event_id, method, quantity, total_cents FROM orders
-    WHERE kind = 'tickets' AND refunded_at >= sqlc.arg(starts_at)::timestamptz AND refunded_at < sqlc.arg(ends_at)::timestamptz
-) AS movement
-JOIN events ON events.id = movement.event_id
-GROUP BY 1, 2, 3, 4;
+-- name: SumTicketOrders :many
+SELECT method, false AS is_refund, sum(quantity)::bigint AS ticket_count, sum(total_cents)::bigint AS total_cents
+FROM orders
+WHERE kind = 'tickets' AND paid_at >= sqlc.arg(starts_at)::timestamptz AND paid_at < sqlc.arg(ends_at)::timestamptz
+GROUP BY method
+UNION ALL
+SELECT method, true, sum(quantity)::bigint, sum(total_cents)::bigint
+FROM orders
+WHERE kind = 'tickets' AND refunded_at >= sqlc.arg(starts_at)::timestamptz AND refunded_at < sqlc.arg(ends_at)::timestamptz
+GROUP BY method;
 
 -- name: ListPublishedEventsStartingBetween :many
 SELECT id, venue_id, starts_at FROM events
@@ -91,8 +88,5 @@ ORDER BY events.starts_at, vip_areas.name, vip_bookings.id;
 SELECT id, display_name FROM users WHERE id = ANY(sqlc.arg(ids)::uuid[]);
 
 -- name: CountOpenAdminTasks :one
-SELECT (
-    SELECT count(*) FROM vip_bookings JOIN events ON events.id = vip_bookings.event_id
-    WHERE vip_bookings.status = 'requested' AND events.status = 'published'
-) AS pending_vip_request_count,
-(SELECT count(*) FROM wallets WHERE shortfall_cents > 0) AS blocked_wallet_count;
+SELECT (SELECT count(*) FROM vip_bookings WHERE status = 'requested') AS pending_vip_request_count,
+    (SELECT count(*) FROM wallets WHERE shortfall_cents > 0) AS blocked_wallet_count;
