@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
@@ -35,6 +36,8 @@ type program struct {
 }
 
 func main() {
+	// Libraries and features without a logger of their own write JSON lines too.
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, nil)))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	context.AfterFunc(ctx, stop) // A second signal ends the process without waiting for the shutdown.
 	os.Exit(program{environment: env.ToMap(os.Environ()), stdout: os.Stdout, stderr: os.Stderr}.run(ctx, os.Args[1:]))

@@ -21,6 +21,17 @@ const defaultDatabaseURL = "postgres://postgres:postgres@localhost:5432/nightjar
 // CreateDatabase returns the URL of a new, migrated database on the server that DATABASE_URL names.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return createDatabase(t, migrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the migrations.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return createDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func createDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
 	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
@@ -33,7 +44,7 @@ func CreateDatabase(t testing.TB) string {
 		Database:                  "postgres",
 		Options:                   serverURL.RawQuery,
 		ForceTerminateConnections: true,
-	}, migrator{}).URL()
+	}, templateMigrator).URL()
 }
 
 // migrator builds the template from which pgtestdb copies each test's database.
