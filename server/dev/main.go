@@ -17,6 +17,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"nightjar/dev/fake"
+	"nightjar/dev/seed"
 	"nightjar/internal/app"
 )
 
@@ -82,6 +83,11 @@ func runServer(ctx context.Context, options options, reportReady func(serverURL 
 	if err != nil {
 		return err
 	}
+	if !options.skipSeed {
+		if err := seedEmptyDatabase(ctx, instance, pool); err != nil {
+			return fmt.Errorf("seed the database: %w; run again with -reset", err)
+		}
+	}
 	port := strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 	reportReady("http://" + net.JoinHostPort(cmp.Or(options.host, "localhost"), port))
 	return instance.Serve(ctx, app.ServeOptions{Listener: listener})
@@ -107,4 +113,12 @@ func newInstance(pool *pgxpool.Pool, mediaDirectory string) (*app.App, error) {
 	}
 	instance.Handler = newDevHandler(devRoutes{instance: instance, pool: pool, clock: clock, mailer: mailer})
 	return instance, nil
+}
+
+func seedEmptyDatabase(ctx context.Context, instance *app.App, pool *pgxpool.Pool) error {
+	var hasData bool
+	if err := pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users) OR EXISTS (SELECT FROM venues)`).Scan(&hasData); err != nil || hasData {
+		return err
+	}
+	return seed.SeedClub(ctx, instance, pool, appDevDirectory)
 }

@@ -45,7 +45,7 @@ func TestSharedTopicsReachOnlyTheirRoles(t *testing.T) {
 		api.RoleGuest:   {api.RealtimeTopicRound},
 		api.RoleCashier: {api.RealtimeTopicRound},
 		api.RoleDoor:    {api.RealtimeTopicRound, api.RealtimeTopicAdmissions},
-		api.RoleAdmin:   {api.RealtimeTopicRound, api.RealtimeTopicAdmissions, api.RealtimeTopicVipRequests},
+		api.RoleAdmin:   {api.RealtimeTopicRound, api.RealtimeTopicAdmissions, api.RealtimeTopicVIPRequests},
 	}
 	for role, expectedTopics := range expectedTopicsByRole {
 		t.Run(string(role), func(t *testing.T) {

@@ -71,11 +71,14 @@ func (h *Hub) buildMessage(ctx context.Context, change database.Change) (api.Rea
 			message.Stock = append(message.Stock, api.RealtimeStock{TicketTypeID: row.ID, Remaining: row.Remaining})
 		}
 	case database.TopicAdmissions:
-		admittedCount, err := h.queries.CountAdmittedPeople(ctx, change.EventID)
+		rows, err := h.queries.CountDoorAdmissions(ctx, []uuid.UUID{change.EventID})
 		if err != nil {
 			return message, fmt.Errorf("count admissions of event %s: %w", change.EventID, err)
 		}
-		message.AdmittedCount = &admittedCount
+		message.AdmittedCount = new(0)
+		if len(rows) > 0 {
+			message.AdmittedCount = &rows[0].AdmittedCount
+		}
 	}
 	return message, nil
 }

@@ -14,12 +14,6 @@ FROM ticket_types JOIN events ON events.id = ticket_types.event_id
 WHERE ticket_types.event_id = $1 AND events.status <> 'draft'
 ORDER BY ticket_types.id;
 
--- name: CountAdmittedPeople :one
-SELECT (
-    (SELECT count(*) FROM tickets WHERE tickets.event_id = $1 AND tickets.status = 'used')
-    + (SELECT coalesce(sum(party_size), 0) FROM vip_bookings WHERE vip_bookings.event_id = $1 AND vip_bookings.status = 'checkedIn')
-)::integer;
-
 -- name: ListActiveSessionRoles :many
 SELECT sessions.id, users.role
 FROM sessions JOIN users ON users.id = sessions.user_id
