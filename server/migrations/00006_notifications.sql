@@ -34,3 +34,26 @@ CREATE TABLE sent_reminders (
     user_id uuid NOT NULL REFERENCES users,
     PRIMARY KEY (event_id, doors_at, user_id)
 );
+
+-- A request can be authenticated just before its account is deleted. The lock makes one of the two
+-- transactions wait, so either the deletion sees the new order or ticket, or the insert fails.
+-- +goose StatementBegin
+CREATE FUNCTION reject_deleted_user() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    user_id uuid;
+BEGIN
+    IF TG_TABLE_NAME = 'orders' THEN user_id := NEW.user_id; ELSE user_id := NEW.owner_id; END IF;
+    PERFORM FROM users WHERE id = user_id AND deleted_at IS NULL FOR KEY SHARE;
+    IF NOT FOUND THEN
+        RAISE EXCEPTION 'insert into %: user % is deleted or does not exist', TG_TABLE_NAME, user_id
+        USING ERRCODE = 'check_violation', CONSTRAINT = 'user_not_deleted';
+    END IF;
+    RETURN NEW;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER orders_user_not_deleted BEFORE INSERT ON orders
+FOR EACH ROW EXECUTE FUNCTION reject_deleted_user();
+-- Any other ticket is covered by its order.
+CREATE TRIGGER tickets_user_not_deleted BEFORE INSERT ON tickets
+FOR EACH ROW WHEN (NEW.source_ticket_id IS NOT NULL) EXECUTE FUNCTION reject_deleted_user();

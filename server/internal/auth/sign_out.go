@@ -27,7 +27,7 @@ func (s *Service) SignOutEverywhere(ctx context.Context, actor Actor) error {
 		return errors.Join(
 			tx.Pipelined.RotateUserBookingSecrets(ctx, actor.ID),
 			tx.Pipelined.RotateUserTicketSecrets(ctx, actor.ID),
-			tx.Pipelined.RevokeUserPayCodes(ctx, actor.ID),
+			tx.Pipelined.IncrementPayCodeCounter(ctx, actor.ID),
 			tx.Pipelined.DeleteUserSessions(ctx, actor.ID),
 			tx.Pipelined.DeleteOtherKnownDevices(ctx, sqlc.DeleteOtherKnownDevicesParams{UserID: actor.ID, SessionID: actor.SessionID}),
 		)

@@ -12,7 +12,6 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/mail"
-	"nightjar/internal/user"
 )
 
 const maximumAttemptsPerCode = 5
@@ -66,7 +65,7 @@ func (s *Service) attemptOTPCode(ctx context.Context, tx *database.Tx, allowance
 }
 
 func (s *Service) signIn(ctx context.Context, tx *database.Tx, email string, submittedDeviceToken *string) (api.Session, error) {
-	account, err := user.FindOrCreate(ctx, tx, email, s.clock.Now())
+	account, err := FindOrCreateUser(ctx, tx, email, s.clock.Now())
 	if err != nil {
 		return api.Session{}, err
 	}

@@ -20,6 +20,16 @@ func (s *server) UpdateProfile(c *gin.Context) {
 	})
 }
 
+func (s *server) GetAccountDeletion(c *gin.Context) {
+	respond(c, http.StatusOK, func(ctx context.Context) (api.AccountDeletion, error) {
+		return s.Users.GetDeletion(ctx, getActor(c).ID)
+	})
+}
+
+func (s *server) DeleteAccount(c *gin.Context, params api.DeleteAccountParams) {
+	respondNoContent(c, func(ctx context.Context) error { return s.Users.DeleteAccount(ctx, getActor(c), params.ForfeitCents) })
+}
+
 func (s *server) ListUsers(c *gin.Context, params api.ListUsersParams) {
 	respond(c, http.StatusOK, func(ctx context.Context) (api.AdminUserPage, error) { return s.Users.ListUsers(ctx, params) })
 }

@@ -10,6 +10,7 @@ import (
 
 	"nightjar/api"
 	"nightjar/internal/audit"
+	"nightjar/internal/auth"
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/pagination"
@@ -106,7 +107,7 @@ func convertAdminUser(account sqlc.User, wallet sqlc.Wallet) api.AdminUser {
 		ID:             account.ID,
 		Email:          account.Email,
 		DisplayName:    account.DisplayName,
-		BirthDate:      convertDate(account.BirthDate),
+		BirthDate:      auth.DescribeUser(account).BirthDate,
 		Role:           api.Role(account.Role),
 		CreatedAt:      account.CreatedAt,
 		BalanceCents:   wallet.BalanceCents,

@@ -12,6 +12,7 @@ import (
 
 	"nightjar/api"
 	"nightjar/internal/apperror"
+	"nightjar/internal/auth"
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 )
@@ -20,18 +21,9 @@ const earliestBirthYear = 1900
 
 var errBirthDateLocked = apperror.NewConflict(api.ErrorCodeBirthDateLocked, "birthDate is already set; only an admin can correct it")
 
-// FindOrCreate returns the account of a normalized address, and creates it when there is none.
-func FindOrCreate(ctx context.Context, tx *database.Tx, email string, now time.Time) (api.User, error) {
-	userID, err := tx.UpsertUser(ctx, sqlc.UpsertUserParams{ID: database.NewID(), Email: email, CreatedAt: now})
-	if err != nil {
-		return api.User{}, fmt.Errorf("upsert user: %w", err)
-	}
-	return getUser(ctx, tx.Queries, userID)
-}
-
 // GetUser returns an account that is not deleted.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
-	return getUser(ctx, s.db.Queries, userID)
+	return auth.GetUser(ctx, s.db.Queries, userID)
 }
 
 // UpdateProfile sets the display name, and the date of birth if the account has none yet.
@@ -53,7 +45,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, input api
 		if err != nil {
 			return api.User{}, fmt.Errorf("update profile of user %s: %w", userID, err)
 		}
-		return convertUser(account), nil
+		return auth.DescribeUser(account), nil
 	})
 }
 
@@ -85,36 +77,10 @@ func normalizeDisplayName(input string) (string, error) {
 	return name, nil
 }
 
-func getUser(ctx context.Context, queries *sqlc.Queries, userID uuid.UUID) (api.User, error) {
-	account, err := queries.GetUser(ctx, userID)
-	if err != nil {
-		return api.User{}, fmt.Errorf("read user %s: %w", userID, database.TranslateNoRows(err, "user"))
-	}
-	return convertUser(account), nil
-}
-
 func lockUser(ctx context.Context, tx *database.Tx, userID uuid.UUID) (sqlc.User, error) {
 	account, err := tx.LockActiveUser(ctx, userID)
 	if err != nil {
 		return account, fmt.Errorf("lock user %s: %w", userID, database.TranslateNoRows(err, "user"))
 	}
 	return account, nil
-}
-
-func convertUser(account sqlc.User) api.User {
-	return api.User{
-		ID:          account.ID,
-		Email:       account.Email,
-		DisplayName: account.DisplayName,
-		BirthDate:   convertDate(account.BirthDate),
-		Role:        api.Role(account.Role),
-		CreatedAt:   account.CreatedAt,
-	}
-}
-
-func convertDate(date *time.Time) *types.Date {
-	if date == nil {
-		return nil
-	}
-	return &types.Date{Time: *date}
 }

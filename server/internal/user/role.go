@@ -9,6 +9,7 @@ import (
 	"nightjar/api"
 	"nightjar/internal/apperror"
 	"nightjar/internal/audit"
+	"nightjar/internal/auth"
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/mail"
@@ -42,7 +43,7 @@ func (s *Service) GrantRole(ctx context.Context, email string, role api.Role) er
 		if err := lockRoles(ctx, tx); err != nil {
 			return err
 		}
-		account, err := FindOrCreate(ctx, tx, email, s.clock.Now())
+		account, err := auth.FindOrCreateUser(ctx, tx, email, s.clock.Now())
 		if err != nil {
 			return err
 		}

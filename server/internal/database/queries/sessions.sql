@@ -27,9 +27,6 @@ WHERE user_id = $1 AND status NOT IN ('declined', 'cancelled');
 UPDATE tickets SET secret = gen_random_uuid()
 WHERE owner_id = $1 AND status NOT IN ('transferred', 'refunded');
 
--- name: RevokeUserPayCodes :exec
-UPDATE wallets SET pay_code_counter = pay_code_counter + 1 WHERE user_id = $1;
-
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE expires_at <= @now;
 
