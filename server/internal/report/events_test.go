@@ -59,9 +59,9 @@ func TestGetNightReportSumsTicketSalesByMethod(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.CreateTicket(f.guest, f.event.ID)
-	f.buyTickets(2)
-	f.ExecSQL(`UPDATE orders SET method = 'card' WHERE id = $1`, f.buyTickets(3).ID)
-	f.CreateUser(api.RoleAdmin).Post("/admin/orders/"+f.buyTickets(1).ID.String()+"/refund", nil).RequireStatus(http.StatusOK)
+	f.buyTicketsByWallet(2)
+	f.buyTicketsByCard(3)
+	f.CreateUser(api.RoleAdmin).Post("/admin/orders/"+f.buyTicketsByWallet(1).ID.String()+"/refund", nil).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, api.ReportTicketSales{
 		Card:               api.ReportTicketTotals{SoldCount: 3, SoldCents: 5400},
@@ -75,7 +75,7 @@ func TestGetNightReportSeparatesPresaleFromSalesOfTheNight(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.Clock.Advance(-24 * time.Hour)
-	f.buyTickets(2)
+	f.buyTicketsByWallet(2)
 
 	report := f.getReport("2027-06-12")
 

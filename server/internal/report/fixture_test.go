@@ -1,6 +1,8 @@
 package report_test
 
 import (
+	"encoding/json"
+	"net/http"
 	"testing"
 	"time"
 
@@ -10,6 +12,7 @@ import (
 	"nightjar/api"
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
+	"nightjar/internal/payment"
 	"nightjar/internal/testutil"
 	"nightjar/internal/wallet"
 )
@@ -101,9 +104,21 @@ func (f *fixture) confirmVIPArea() api.VIPBooking {
 	return request.Booking
 }
 
-// buyTickets pays 18 EUR per ticket for the fixture's event by wallet.
-func (f *fixture) buyTickets(quantity int) api.Order {
+// orderTickets orders tickets at 18 EUR each for the fixture's event.
+func (f *fixture) orderTickets(method api.CheckoutMethod, quantity int) api.Order {
 	return testutil.Decode[api.Order](f.guest.Post("/orders", api.TicketOrderInput{
-		TicketTypeID: f.CreateTicketType(f.event.ID, 1800, 100), Quantity: quantity, Method: api.CheckoutMethodWallet, ExpectedTotalCents: quantity * 1800,
+		TicketTypeID: f.CreateTicketType(f.event.ID, 1800, 100), Quantity: quantity, Method: method, ExpectedTotalCents: quantity * 1800,
 	}))
+}
+
+func (f *fixture) buyTicketsByWallet(quantity int) api.Order {
+	return f.orderTickets(api.CheckoutMethodWallet, quantity)
+}
+
+func (f *fixture) buyTicketsByCard(quantity int) {
+	order := f.orderTickets(api.CheckoutMethodCard, quantity)
+	receipt, err := json.Marshal(payment.Purchase{TransactionID: order.ID.String(), OrderID: order.ID, ProductID: *order.ProductID, Quantity: quantity})
+	require.NoError(f.t, err)
+	input := api.ReceiptInput{Provider: api.CardProviderAppStore, Receipt: string(receipt)}
+	f.guest.Post("/orders/"+order.ID.String()+"/receipt", input).RequireStatus(http.StatusOK)
 }

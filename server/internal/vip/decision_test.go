@@ -7,9 +7,13 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"nightjar/api"
+	"nightjar/internal/database"
+	"nightjar/internal/qrcode"
 	"nightjar/internal/testutil"
+	"nightjar/internal/vip"
 )
 
 func TestApproveVIPBookingNotifiesGuestOnce(t *testing.T) {
@@ -149,4 +153,25 @@ func TestDeclineJobKeepsConfirmedBooking(t *testing.T) {
 	f.RunJobs()
 
 	assert.Equal(t, api.VIPBookingStatusConfirmed, getBooking(f.guest, bookingID).Status)
+}
+
+func TestApproveVIPBookingPublishesChangesOfEveryAffectedUser(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	competitor := f.CreateGuest(depositCents)
+	f.createRequest(competitor)
+	var changes []database.Change
+	db := database.New(f.Pool, func(change database.Change) { changes = append(changes, change) })
+	service := vip.NewService(db, f.Clock, qrcode.NewSigner([]byte("qr-secret")), f.Services.Orders)
+
+	_, err := service.ApproveBooking(t.Context(), f.createRequest(f.guest))
+
+	require.NoError(t, err)
+	assert.Subset(t, changes, []database.Change{
+		{Topic: database.TopicVIPBookings, UserID: f.guest.UserID},
+		{Topic: database.TopicVIPBookings, UserID: competitor.UserID},
+		{Topic: database.TopicWallet, UserID: competitor.UserID},
+		{Topic: database.TopicVIPRequests},
+		{Topic: database.TopicAdmissions, EventID: f.event.ID},
+	})
 }
