@@ -35,7 +35,7 @@ type storePurchase struct {
 }
 
 // SubmitReceipt pays an order of userID with a purchase, or refunds a purchase that cannot pay for
-// it. A success means that the purchase is recorded; after an error, nothing is.
+// it. Only a success tells the caller that the purchase is recorded.
 func (s *Service) SubmitReceipt(ctx context.Context, userID, orderID uuid.UUID, input api.ReceiptInput) (result api.ReceiptResult, err error) {
 	receiptHash := sha256.Sum256([]byte(input.Receipt))
 	// A known receipt is not verified again: the store may be unreachable, or have refunded it since.

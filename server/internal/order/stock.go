@@ -19,7 +19,10 @@ var (
 	errSaleNotStarted = apperror.NewConflict(api.ErrorCodeSaleNotStarted, "the sale of the ticket type has not started")
 	errSaleEnded      = apperror.NewConflict(api.ErrorCodeSaleEnded, "the sale of the ticket type has ended")
 
-	stockConstraintErrors = database.ConstraintErrors{"ticket_types_sold_within_stock": errSoldOut}
+	stockConstraintErrors = database.ConstraintErrors{
+		"ticket_types_sold_within_stock": errSoldOut,
+		"orders_ticket_type_exists":      apperror.NewNotFound("ticket type"),
+	}
 )
 
 // ticketOffer is a ticket type with its event, and one user's reservation of it.
