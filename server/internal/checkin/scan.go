@@ -56,7 +56,7 @@ func (s *Service) evaluateScan(ctx context.Context, tx *database.Tx, scan attemp
 	case errors.Is(err, qrcode.ErrExpired):
 		return newInvalidOutcome(api.ScanReasonQRExpired), &row.DoorEntry, nil
 	case err != nil:
-		return newInvalidOutcome(api.ScanReasonQRInvalid), nil, nil
+		return newInvalidOutcome(api.ScanReasonQRInvalid), nil, nil //nolint:nilerr // A wrong HMAC is an outcome.
 	}
 	outcome, err := scan.admit(ctx, tx, row)
 	return outcome, &row.DoorEntry, err

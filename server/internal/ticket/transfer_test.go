@@ -1,10 +1,12 @@
 package ticket_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -52,7 +54,7 @@ func TestAcceptTransferRetriesReturnOneTicket(t *testing.T) {
 	responses := testutil.SendConcurrently(4, func(int) testutil.Response { return f.postAction(f.recipient, "accept") })
 
 	for _, response := range responses {
-		assert.Equal(t, getOverview(f.recipient).Tickets, []api.Ticket{testutil.Decode[api.Ticket](response)})
+		assert.Equal(t, []api.Ticket{testutil.Decode[api.Ticket](response)}, getOverview(f.recipient).Tickets)
 	}
 	assert.Equal(t, 1, f.countNotifications(f.owner, "Mara Lindqvist accepted your ticket"))
 }
@@ -109,6 +111,29 @@ func TestAcceptAndCancelTransferHaveOneWinner(t *testing.T) {
 			responses[0].RequireRefusal(api.ErrorCodeNotFound)
 			responses[1].RequireStatus(http.StatusOK)
 		}
+	}
+}
+
+func TestAcceptTransferDuringRefundLeavesNoValidTicket(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	admin := f.CreateUser(api.RoleAdmin)
+
+	for range 20 {
+		f.ticketID = f.CreateTicket(f.owner, f.event.ID)
+		f.owner.OfferTicket(f.ticketID, f.recipient.Email).RequireStatus(http.StatusOK)
+		var orderID uuid.UUID
+		require.NoError(t, f.Pool.QueryRow(t.Context(), `SELECT order_id FROM tickets WHERE id = $1`, f.ticketID).Scan(&orderID))
+		responses := testutil.SendConcurrently(2, func(index int) testutil.Response {
+			if index == 0 {
+				return f.postAction(f.recipient, "accept")
+			}
+			return admin.Post(fmt.Sprintf("/admin/orders/%s/refund", orderID), nil)
+		})
+
+		assert.Contains(t, []int{http.StatusOK, http.StatusNotFound}, responses[0].Status)
+		responses[1].RequireStatus(http.StatusOK)
+		assert.Empty(t, getOverview(f.recipient).Tickets)
 	}
 }
 
