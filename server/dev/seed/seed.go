@@ -74,6 +74,7 @@ func SeedClubAt(ctx context.Context, instance *app.App, pool *pgxpool.Pool, devD
 	}
 	steps := []func(context.Context) error{
 		s.queueUsers, s.uploadArtwork, s.createVenues, s.createDJs, s.createEvents, s.createPosts, s.createFAQ,
+		s.createRewards, s.createRound,
 	}
 	for _, runStep := range steps {
 		if err := runStep(ctx); err != nil {
