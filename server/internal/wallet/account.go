@@ -50,8 +50,3 @@ func (a account) checkStaffAccess(staffID uuid.UUID) error {
 		return nil
 	}
 }
-
-// formatCents formats a non-negative amount for an audit entry.
-func formatCents(amountCents int) string {
-	return fmt.Sprintf("€%d.%02d", amountCents/centsPerEuro, amountCents%centsPerEuro)
-}

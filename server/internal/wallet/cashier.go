@@ -12,6 +12,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/idempotency"
+	"nightjar/internal/notification"
 )
 
 const centsPerEuro = 100
@@ -73,7 +74,7 @@ func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request i
 			ActorID:       &staffID,
 			Action:        audit.ActionWalletPaidOut,
 			SubjectUserID: &guest.UserID,
-			Detail:        fmt.Sprintf("%s (%s)", formatCents(guest.BalanceCents), input.Tender),
+			Detail:        fmt.Sprintf("%s (%s)", notification.FormatCents(guest.BalanceCents), input.Tender),
 			CreatedAt:     receipt.CreatedAt,
 		})
 	})

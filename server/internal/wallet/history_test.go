@@ -40,6 +40,17 @@ func TestListWalletTransactionsDescribesCharge(t *testing.T) {
 	}, f.guest.ListWalletTransactions()[0])
 }
 
+func TestListWalletTransactionsNamesKindOfOrder(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, 3000)
+	orderID := f.createWalletOrder()
+
+	payment := f.guest.ListWalletTransactions()[0]
+
+	assert.Equal(t, &orderID, payment.OrderID)
+	assert.Equal(t, new(api.WalletTransactionOrderKindTickets), payment.OrderKind)
+}
+
 func TestListWalletTransactionsMarksReversedCharge(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, 3000)

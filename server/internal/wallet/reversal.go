@@ -15,6 +15,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/idempotency"
+	"nightjar/internal/notification"
 )
 
 const cashierReversalWindow = 30 * time.Minute
@@ -118,7 +119,7 @@ func isCashierChargeOrTopUp(transaction sqlc.WalletTransaction) bool {
 
 func describeReversal(original sqlc.WalletTransaction, reason string) string {
 	if original.Type == sqlc.WalletTransactionTypeTopup {
-		return fmt.Sprintf("Top-up of %s: %s", formatCents(original.AmountCents), reason)
+		return fmt.Sprintf("Top-up of %s: %s", notification.FormatCents(original.AmountCents), reason)
 	}
-	return fmt.Sprintf("Charge of %s: %s", formatCents(-original.AmountCents), reason)
+	return fmt.Sprintf("Charge of %s: %s", notification.FormatCents(-original.AmountCents), reason)
 }

@@ -137,10 +137,12 @@ func TestReverseTransactionRejectsOtherTransactions(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, 3000)
 	topUpWithoutStaffID := f.guest.ListWalletTransactions()[0].ID
+	f.createWalletOrder()
+	orderPaymentID := f.guest.ListWalletTransactions()[0].ID
 	reversalID := getTransactionID(reverseTransaction(f.cashier, getTransactionID(f.chargeGuest(500))))
 	payoutID := getTransactionID(f.payOutGuest())
 
-	for _, transactionID := range []uuid.UUID{topUpWithoutStaffID, reversalID, payoutID} {
+	for _, transactionID := range []uuid.UUID{topUpWithoutStaffID, orderPaymentID, reversalID, payoutID} {
 		reverseTransaction(f.admin, transactionID).RequireRefusal(api.ErrorCodeNotReversible)
 	}
 }

@@ -12,6 +12,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/idempotency"
+	"nightjar/internal/notification"
 	"nightjar/internal/pagination"
 )
 
@@ -46,12 +47,12 @@ func (s *Service) ResolveShortfall(ctx context.Context, adminID uuid.UUID, reque
 		if guest.ShortfallCents == 0 {
 			return api.Wallet{}, errNotBlocked
 		}
-		resolvedCents, detail := guest.ShortfallCents, "Waived "+formatCents(guest.ShortfallCents)
+		resolvedCents, detail := guest.ShortfallCents, "Waived "+notification.FormatCents(guest.ShortfallCents)
 		if input.Resolution == api.ShortfallResolutionInputResolutionSettle {
 			if resolvedCents, err = s.debitShortfall(ctx, tx, guest.Wallet); err != nil {
 				return api.Wallet{}, err
 			}
-			detail = fmt.Sprintf("Settled %s of %s from the balance", formatCents(resolvedCents), formatCents(guest.ShortfallCents))
+			detail = fmt.Sprintf("Settled %s of %s from the balance", notification.FormatCents(resolvedCents), notification.FormatCents(guest.ShortfallCents))
 		}
 		wallet, err := tx.ReduceWalletShortfall(ctx, sqlc.ReduceWalletShortfallParams{UserID: userID, AmountCents: resolvedCents})
 		if err != nil {

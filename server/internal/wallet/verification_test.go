@@ -2,12 +2,14 @@ package wallet_test
 
 import (
 	"fmt"
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"nightjar/api"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/testutil"
 	"nightjar/internal/wallet"
@@ -26,13 +28,37 @@ func verifyAfterTampering(t *testing.T, server *testutil.Server, statement strin
 	return differences
 }
 
-// createWalletOrder stores an order of 18 EUR that the guest paid from the wallet.
+// createWalletOrder buys the guest a ticket for 18 EUR from the wallet.
 func (f fixture) createWalletOrder() uuid.UUID {
-	orderID := uuid.New()
-	f.ExecSQL(`INSERT INTO orders (id, user_id, kind, method, status, event_id, quantity, total_cents, created_at, paid_at)
-		VALUES ($1, $2, 'vipDeposit', 'wallet', 'paid', $3, 1, 1800, $4, $4)`, orderID, f.guest.UserID, f.CreateTonightEvent().ID, f.Clock.Now())
-	f.AppendLedgerEntry(wallet.Entry{UserID: f.guest.UserID, Type: sqlc.WalletTransactionTypePayment, AmountCents: -1800, OrderID: &orderID})
-	return orderID
+	return testutil.Decode[api.Order](f.guest.Post("/orders", api.TicketOrderInput{
+		TicketTypeID:       f.CreateTicketType(f.CreateTonightEvent().ID, 1800, 10),
+		Quantity:           1,
+		Method:             api.CheckoutMethodWallet,
+		ExpectedTotalCents: 1800,
+	})).ID
+}
+
+func TestVerifyLedgerAcceptsRefundedWalletOrder(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, 3000)
+	f.admin.Post(fmt.Sprintf("/admin/orders/%s/refund", f.createWalletOrder()), nil).RequireStatus(http.StatusOK)
+
+	differences, err := wallet.VerifyLedger(t.Context(), f.DB.Queries)
+
+	require.NoError(t, err)
+	assert.Empty(t, differences)
+}
+
+func TestVerifyLedgerReportsCardOrderWithoutItsWalletRefund(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, 0)
+	f.CreateTicket(f.guest, f.CreateTonightEvent().ID)
+
+	differences := verifyAfterTampering(t, f.Server,
+		`UPDATE orders SET method = 'card', total_cents = 1800, status = 'refunded', refunded_to = 'wallet'`)
+
+	require.Len(t, differences, 1)
+	assert.Contains(t, differences[0], "(card, refunded) totals 1800 cents; the ledger debits 0 cents and refunds 0 cents")
 }
 
 func TestVerifyLedgerReportsTamperedBalance(t *testing.T) {

@@ -33,10 +33,10 @@ WHERE resulting_balance_cents <> running_cents OR resulting_coin_balance <> runn
 ORDER BY user_id, sequence_number;
 
 -- name: ListOrderLedgerDifferences :many
--- The refunds of a card order are not compared: they go to the store or to the wallet, and each
--- surplus store transaction adds one.
+-- The wallet refunds of a card order have only a lower bound, because each surplus store transaction
+-- can add one.
 WITH totals AS (
-    SELECT orders.id, orders.method, orders.status, orders.total_cents,
+    SELECT orders.id, orders.method, orders.status, orders.total_cents, orders.refunded_to,
         coalesce(-sum(ledger.amount_cents) FILTER (WHERE ledger.type = 'payment'), 0)::bigint AS debited_cents,
         coalesce(sum(ledger.amount_cents) FILTER (WHERE ledger.type = 'refund'), 0)::bigint AS refunded_cents
     FROM orders
@@ -46,4 +46,5 @@ WITH totals AS (
 SELECT id, method, status, total_cents, debited_cents, refunded_cents
 FROM totals
 WHERE debited_cents <> CASE WHEN method = 'wallet' AND status IN ('paid', 'refunded') THEN total_cents ELSE 0 END
-    OR (method = 'wallet' AND refunded_cents <> CASE WHEN status = 'refunded' THEN total_cents ELSE 0 END);
+    OR (method = 'wallet' AND refunded_cents <> CASE WHEN status = 'refunded' THEN total_cents ELSE 0 END)
+    OR (refunded_to = 'wallet' AND refunded_cents < total_cents);
