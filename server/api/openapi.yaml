@@ -317,7 +317,7 @@ components:
           description: |
             Kept across sign-outs and sent with later sign-ins. It gives this phone its own
             allowance of codes and attempts, which a stranger cannot use up.
-        user: {$ref: '#/components/schemas/User'}
+        user: {$ref: "#/components/schemas/User"}
     User:
       type: object
       description: The profile is complete when `birthDate` is set.
@@ -327,7 +327,7 @@ components:
         email: {type: string}
         displayName: {type: string}
         birthDate: {type: string, format: date}
-        role: {$ref: '#/components/schemas/Role'}
+        role: {$ref: "#/components/schemas/Role"}
         createdAt: {type: string, format: date-time}
     ProfileInput:
       type: object
@@ -345,7 +345,7 @@ components:
       type: object
       required: [blockers, balanceCents, coinBalance]
       properties:
-        blockers: {type: array, items: {$ref: '#/components/schemas/DeletionBlocker'}}
+        blockers: {type: array, items: {$ref: "#/components/schemas/DeletionBlocker"}}
         balanceCents: {type: integer}
         coinBalance: {type: integer}
     AdminUser:
@@ -356,7 +356,7 @@ components:
         email: {type: string}
         displayName: {type: string, description: Empty until the profile is set up.}
         birthDate: {type: string, format: date}
-        role: {$ref: '#/components/schemas/Role'}
+        role: {$ref: "#/components/schemas/Role"}
         createdAt: {type: string, format: date-time}
         balanceCents: {type: integer}
         coinBalance: {type: integer}
@@ -365,13 +365,13 @@ components:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/AdminUser'}}
+        items: {type: array, items: {$ref: "#/components/schemas/AdminUser"}}
         nextCursor: {type: string}
     RoleInput:
       type: object
       required: [role]
       properties:
-        role: {$ref: '#/components/schemas/Role'}
+        role: {$ref: "#/components/schemas/Role"}
     BirthDateInput:
       type: object
       required: [birthDate]
@@ -396,24 +396,24 @@ components:
       required: [id, name, isDeleted]
       properties:
         id: {type: string, format: uuid}
-        name: {type: string, description: 'The display name, or else the address. Empty for a deleted account.'}
+        name: {type: string, description: "The display name, or else the address. Empty for a deleted account."}
         isDeleted: {type: boolean}
     AuditEntry:
       type: object
-      description: '`actor` is omitted for a change made from the command line or by a store.'
+      description: "`actor` is omitted for a change made from the command line or by a store."
       required: [id, action, detail, createdAt]
       properties:
         id: {type: string, format: uuid}
-        action: {$ref: '#/components/schemas/AuditAction'}
-        actor: {$ref: '#/components/schemas/AuditUser'}
-        subject: {$ref: '#/components/schemas/AuditUser'}
+        action: {$ref: "#/components/schemas/AuditAction"}
+        actor: {$ref: "#/components/schemas/AuditUser"}
+        subject: {$ref: "#/components/schemas/AuditUser"}
         detail: {type: string}
         createdAt: {type: string, format: date-time}
     AuditEntryPage:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/AuditEntry'}}
+        items: {type: array, items: {$ref: "#/components/schemas/AuditEntry"}}
         nextCursor: {type: string}
     RewardIcon:
       type: string
@@ -981,7 +981,7 @@ components:
       required: [id, kind, title, body, isRead, createdAt]
       properties:
         id: {type: string, format: uuid}
-        kind: {$ref: '#/components/schemas/NotificationKind'}
+        kind: {$ref: "#/components/schemas/NotificationKind"}
         title: {type: string}
         body: {type: string}
         eventId: {type: string, format: uuid}
@@ -991,7 +991,7 @@ components:
       type: object
       required: [items, unreadCount]
       properties:
-        items: {type: array, items: {$ref: '#/components/schemas/Notification'}}
+        items: {type: array, items: {$ref: "#/components/schemas/Notification"}}
         unreadCount: {type: integer, description: Counts the whole inbox.}
         nextCursor: {type: string}
     RealtimeAuthentication:
@@ -1581,10 +1581,10 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/OtpRequestInput'}
+            schema: {$ref: "#/components/schemas/OtpRequestInput"}
       responses:
-        '204': {description: The code was sent.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: The code was sent.}
+        default: {$ref: "#/components/responses/Refusal"}
   /auth/verify:
     post:
       operationId: verifyOtpCode
@@ -1598,42 +1598,42 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/OtpVerificationInput'}
+            schema: {$ref: "#/components/schemas/OtpVerificationInput"}
       responses:
-        '200':
+        "200":
           description: The new session.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/Session'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/Session"}
+        default: {$ref: "#/components/responses/Refusal"}
   /auth/sign-out:
     post:
       operationId: signOut
       summary: Revokes the caller's token.
       x-roles: [guest, door, cashier, admin]
       responses:
-        '204': {description: Signed out.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: Signed out.}
+        default: {$ref: "#/components/responses/Refusal"}
   /auth/sign-out-everywhere:
     post:
       operationId: signOutEverywhere
       summary: Revokes all of the user's tokens, the caller's included, and every QR payload issued so far.
       x-roles: [guest, door, cashier, admin]
       responses:
-        '204': {description: Signed out.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: Signed out.}
+        default: {$ref: "#/components/responses/Refusal"}
   /me:
     get:
       operationId: getCurrentUser
       summary: Returns the caller's account.
       x-roles: [guest, door, cashier, admin]
       responses:
-        '200':
+        "200":
           description: The account.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/User'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/User"}
+        default: {$ref: "#/components/responses/Refusal"}
     delete:
       operationId: deleteAccount
       summary: Anonymizes the caller's account and revokes its tokens. The ledger is kept.
@@ -1647,8 +1647,8 @@ paths:
           description: The balance that the user agreed to give up. It may be omitted for an empty wallet.
           schema: {type: integer, minimum: 0, maximum: 1000000000}
       responses:
-        '204': {description: Deleted.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: Deleted.}
+        default: {$ref: "#/components/responses/Refusal"}
   /me/profile:
     put:
       operationId: updateProfile
@@ -1661,59 +1661,59 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/ProfileInput'}
+            schema: {$ref: "#/components/schemas/ProfileInput"}
       responses:
-        '200':
+        "200":
           description: The updated account.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/User'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/User"}
+        default: {$ref: "#/components/responses/Refusal"}
   /me/deletion:
     get:
       operationId: getAccountDeletion
       summary: Returns what blocks the deletion of the caller's account, and what it would forfeit.
       x-roles: [guest, door, cashier, admin]
       responses:
-        '200':
+        "200":
           description: The preconditions of a deletion.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AccountDeletion'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AccountDeletion"}
+        default: {$ref: "#/components/responses/Refusal"}
   /admin/users:
     get:
       operationId: listUsers
       summary: Lists accounts, newest first. `search` matches a part of the name or address.
       x-roles: [admin]
       parameters:
-        - $ref: '#/components/parameters/Search'
-        - {name: role, in: query, schema: {$ref: '#/components/schemas/Role'}}
-        - $ref: '#/components/parameters/Cursor'
+        - $ref: "#/components/parameters/Search"
+        - {name: role, in: query, schema: {$ref: "#/components/schemas/Role"}}
+        - $ref: "#/components/parameters/Cursor"
       responses:
-        '200':
+        "200":
           description: One page of accounts.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AdminUserPage'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AdminUserPage"}
+        default: {$ref: "#/components/responses/Refusal"}
   /admin/users/{id}:
     parameters:
-      - $ref: '#/components/parameters/PathId'
+      - $ref: "#/components/parameters/PathId"
     get:
       operationId: getAdminUser
       summary: Returns one account with its balances.
       x-roles: [admin]
       responses:
-        '200':
+        "200":
           description: The account.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AdminUser'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AdminUser"}
+        default: {$ref: "#/components/responses/Refusal"}
   /admin/users/{id}/role:
     parameters:
-      - $ref: '#/components/parameters/PathId'
+      - $ref: "#/components/parameters/PathId"
     put:
       operationId: setUserRole
       summary: Assigns a role, which applies from the user's next request. Refuses with `LAST_ADMIN`.
@@ -1722,17 +1722,17 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/RoleInput'}
+            schema: {$ref: "#/components/schemas/RoleInput"}
       responses:
-        '200':
+        "200":
           description: The updated account.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AdminUser'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AdminUser"}
+        default: {$ref: "#/components/responses/Refusal"}
   /admin/users/{id}/birth-date:
     parameters:
-      - $ref: '#/components/parameters/PathId'
+      - $ref: "#/components/parameters/PathId"
     put:
       operationId: correctBirthDate
       summary: Corrects a date of birth.
@@ -1741,28 +1741,28 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: '#/components/schemas/BirthDateInput'}
+            schema: {$ref: "#/components/schemas/BirthDateInput"}
       responses:
-        '200':
+        "200":
           description: The updated account.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AdminUser'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AdminUser"}
+        default: {$ref: "#/components/responses/Refusal"}
   /admin/audit-entries:
     get:
       operationId: listAuditEntries
       summary: Lists the corrections that admins and staff made, newest first.
       x-roles: [admin]
       parameters:
-        - $ref: '#/components/parameters/Cursor'
+        - $ref: "#/components/parameters/Cursor"
       responses:
-        '200':
+        "200":
           description: One page of corrections.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/AuditEntryPage'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/AuditEntryPage"}
+        default: {$ref: "#/components/responses/Refusal"}
   /rewards:
     get:
       operationId: listRewards
@@ -2748,24 +2748,24 @@ paths:
       summary: Lists the caller's inbox, newest first.
       x-roles: [guest, door, cashier, admin]
       parameters:
-        - $ref: '#/components/parameters/Cursor'
+        - $ref: "#/components/parameters/Cursor"
       responses:
-        '200':
+        "200":
           description: One page of the inbox.
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/NotificationPage'}
-        default: {$ref: '#/components/responses/Refusal'}
+              schema: {$ref: "#/components/schemas/NotificationPage"}
+        default: {$ref: "#/components/responses/Refusal"}
   /me/notifications/{id}/read:
     parameters:
-      - $ref: '#/components/parameters/PathId'
+      - $ref: "#/components/parameters/PathId"
     post:
       operationId: markNotificationsRead
       summary: Marks a notification and all older ones as read. The newest ID shown clears the badge.
       x-roles: [guest, door, cashier, admin]
       responses:
-        '204': {description: Marked as read.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: Marked as read.}
+        default: {$ref: "#/components/responses/Refusal"}
   /healthz:
     get:
       operationId: getLiveness
