@@ -25,18 +25,19 @@ const (
 	defaultDatabaseURL    = "postgres://postgres:postgres@localhost:5432/nightjar_dev" //nolint:gosec // The documented local default.
 	defaultPort           = "8080"
 	defaultMediaDirectory = ".media"
-	// appDevDirectory holds the test logins and the artwork of the seed.
-	appDevDirectory = "../dev"
+	defaultSeedDirectory  = "../dev"
 )
 
 type options struct {
 	databaseURL    string
 	mediaDirectory string
-	host           string
-	port           string
-	skipSeed       bool
-	resetDatabase  bool
-	isTemporary    bool
+	// seedDirectory holds the test logins and the artwork.
+	seedDirectory string
+	host          string
+	port          string
+	skipSeed      bool
+	resetDatabase bool
+	isTemporary   bool
 }
 
 func main() {
@@ -44,6 +45,7 @@ func main() {
 		databaseURL:    cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL),
 		port:           cmp.Or(os.Getenv("PORT"), defaultPort),
 		mediaDirectory: defaultMediaDirectory,
+		seedDirectory:  defaultSeedDirectory,
 	}
 	flag.StringVar(&options.host, "host", "", "listen on this `address` only, instead of all interfaces")
 	flag.BoolVar(&options.skipSeed, "empty", false, "do not seed the database")
@@ -84,7 +86,7 @@ func runServer(ctx context.Context, options options, reportReady func(serverURL 
 		return err
 	}
 	if !options.skipSeed {
-		if err := seedEmptyDatabase(ctx, instance, pool); err != nil {
+		if err := seedEmptyDatabase(ctx, instance, pool, options.seedDirectory); err != nil {
 			return fmt.Errorf("seed the database: %w; run again with -reset", err)
 		}
 	}
@@ -115,10 +117,10 @@ func newInstance(pool *pgxpool.Pool, mediaDirectory string) (*app.App, error) {
 	return instance, nil
 }
 
-func seedEmptyDatabase(ctx context.Context, instance *app.App, pool *pgxpool.Pool) error {
+func seedEmptyDatabase(ctx context.Context, instance *app.App, pool *pgxpool.Pool, seedDirectory string) error {
 	var hasData bool
 	if err := pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM users) OR EXISTS (SELECT FROM venues)`).Scan(&hasData); err != nil || hasData {
 		return err
 	}
-	return seed.SeedClub(ctx, instance, pool, appDevDirectory)
+	return seed.SeedClub(ctx, instance, pool, seedDirectory)
 }

@@ -30,8 +30,6 @@ type Purchase struct {
 	// TransactionID is unique within the provider.
 	TransactionID string
 	OrderID       uuid.UUID
-	// BuyerID is uuid.Nil for a provider that records only the order.
-	BuyerID uuid.UUID
 	// ProductID names the unit price: eur_2500 costs 25 EUR.
 	ProductID string
 	Quantity  int

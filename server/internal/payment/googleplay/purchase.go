@@ -54,7 +54,7 @@ func (p productPurchase) hasState(purchaseState int) bool {
 }
 
 // VerifyReceipt looks up the purchase that receiptJSON names. The purchase's obfuscated account ID
-// is the buyer's user ID, and its obfuscated profile ID is the order ID.
+// is the buyer's user ID, and its obfuscated profile ID is the order ID, which implies the buyer.
 func (c *Client) VerifyReceipt(ctx context.Context, receiptJSON string) (payment.Purchase, error) {
 	receipt, err := parseReceipt(receiptJSON)
 	if err != nil {
@@ -71,15 +71,13 @@ func (c *Client) VerifyReceipt(ctx context.Context, receiptJSON string) (payment
 	if err := c.requirePaid(purchase); err != nil {
 		return payment.Purchase{}, err
 	}
-	buyerID, accountErr := uuid.Parse(purchase.AccountID)
-	orderID, profileErr := uuid.Parse(purchase.ProfileID)
-	if accountErr != nil || profileErr != nil {
+	orderID, err := uuid.Parse(purchase.ProfileID)
+	if err != nil || uuid.Validate(purchase.AccountID) != nil {
 		return payment.Purchase{}, fmt.Errorf("%w: the obfuscated account ID or profile ID is not a UUID", payment.ErrInvalidReceipt)
 	}
 	return payment.Purchase{
 		TransactionID: purchase.OrderID,
 		OrderID:       orderID,
-		BuyerID:       buyerID,
 		ProductID:     cmp.Or(purchase.ProductID, receipt.ProductID),
 		Quantity:      cmp.Or(purchase.Quantity, 1),
 		Reference:     receipt.PurchaseToken,
