@@ -47,11 +47,15 @@ type seededEvent struct {
 }
 
 // SeedClub seeds the club around the current time. devDirectory holds test-logins.json and artwork/.
+//
+//nolint:revive // Seed is the verb of the name, not a repetition of the package.
 func SeedClub(ctx context.Context, instance *app.App, pool *pgxpool.Pool, devDirectory string) error {
 	return SeedClubAt(ctx, instance, pool, devDirectory, clock.System{}.Now())
 }
 
 // SeedClubAt is SeedClub for an instance whose clock shows now.
+//
+//nolint:revive // See SeedClub.
 func SeedClubAt(ctx context.Context, instance *app.App, pool *pgxpool.Pool, devDirectory string, now time.Time) error {
 	location, err := clock.LoadLocation(timeZone)
 	if err != nil {

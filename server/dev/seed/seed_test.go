@@ -1,6 +1,7 @@
 package seed_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -62,6 +63,26 @@ func TestSeedClub(t *testing.T) {
 		assert.Equal(t, 248, server.QueryInt(`SELECT coin_balance FROM wallets WHERE user_id = $1`, guest.UserID))
 	})
 
+	t.Run("gives the guest a ticket and a VIP booking for tonight", func(t *testing.T) {
+		assert.Equal(t, 2, server.QueryInt(`SELECT count(*) FROM door_entries JOIN events ON events.id = event_id
+			WHERE holder_id = $1 AND door_entries.status = 'active' AND title = 'Slow Eclipse'`, guest.UserID))
+	})
+
+	t.Run("offers the guest a ticket", func(t *testing.T) {
+		assert.Len(t, testutil.Decode[api.TicketOverview](guest.Get("/tickets")).Offers, 1)
+	})
+
+	t.Run("opens a game round", func(t *testing.T) {
+		assert.NotNil(t, testutil.Decode[api.CodeGame](guest.Get("/rounds/active")).Round)
+	})
+
+	t.Run("fills last night's report", func(t *testing.T) {
+		report := testutil.Decode[api.NightReport](signIn(t, server, "ada@example.com").Get("/admin/reports/night?date=2027-06-11"))
+
+		assert.Greater(t, report.Attendance.AdmittedCount, 300)
+		assert.Greater(t, report.Cashless.ChargeCount, 300)
+	})
+
 	t.Run("records no history in the future", func(t *testing.T) {
 		assert.Zero(t, server.QueryInt(`SELECT count(*) FROM (
 			SELECT created_at FROM wallet_transactions UNION ALL SELECT created_at FROM orders UNION ALL SELECT created_at FROM check_ins
@@ -85,4 +106,16 @@ func TestSeedClubOpensAdmissionAtAnyHour(t *testing.T) {
 			assert.WithinRange(t, now, tonight.DoorsAt.Add(-event.AdmissionLeadTime), tonight.EndsAt)
 		})
 	}
+}
+
+func TestSeedClubOrdersAreRefundable(t *testing.T) {
+	t.Parallel()
+	server := newSeededServer(t, testutil.StartTime)
+	admin := signIn(t, server, "ada@example.com")
+	eventID := testutil.Decode[api.EventPage](admin.Get("/events?search=Mercury")).Items[0].Event.ID
+
+	admin.Post("/admin/events/"+eventID.String()+"/cancel", nil).RequireStatus(http.StatusOK)
+	server.RunJobs()
+
+	assert.Zero(t, server.QueryInt(`SELECT count(*) FROM orders WHERE event_id = $1 AND status <> 'refunded'`, eventID))
 }
