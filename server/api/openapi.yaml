@@ -630,14 +630,14 @@ components:
         version: {type: integer}
         title: {type: string}
         body: {type: string}
-        image: {$ref: "#/components/schemas/Image"}
-        event: {$ref: "#/components/schemas/EventSummary"}
+        image: {$ref: '#/components/schemas/Image'}
+        event: {$ref: '#/components/schemas/EventSummary'}
         publishedAt: {type: string, format: date-time}
     PostPage:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: "#/components/schemas/Post"}}
+        items: {type: array, items: {$ref: '#/components/schemas/Post'}}
         nextCursor: {type: string}
     PostInput:
       type: object
@@ -656,7 +656,7 @@ components:
         id: {type: string, format: uuid}
         version: {type: integer}
         name: {type: string}
-        photo: {$ref: "#/components/schemas/Image"}
+        photo: {$ref: '#/components/schemas/Image'}
         bio: {type: string}
         genres: {type: array, items: {type: string}}
     DjSet:
@@ -664,7 +664,7 @@ components:
       required: [slotId, event, floor, startsAt, endsAt]
       properties:
         slotId: {type: string, format: uuid}
-        event: {$ref: "#/components/schemas/EventSummary"}
+        event: {$ref: '#/components/schemas/EventSummary'}
         floor: {type: string}
         startsAt: {type: string, format: date-time}
         endsAt: {type: string, format: date-time}
@@ -672,8 +672,8 @@ components:
       type: object
       required: [dj, upcomingSets]
       properties:
-        dj: {$ref: "#/components/schemas/Dj"}
-        upcomingSets: {type: array, items: {$ref: "#/components/schemas/DjSet"}}
+        dj: {$ref: '#/components/schemas/Dj'}
+        upcomingSets: {type: array, items: {$ref: '#/components/schemas/DjSet'}}
     DjInput:
       type: object
       required: [name, bio, genres]
@@ -847,21 +847,21 @@ components:
       description: The ticket types of an event, summed up for its card.
       required: [state, remainingCount, hasSeveralPrices]
       properties:
-        state: {$ref: "#/components/schemas/SaleState"}
-        remainingCount: {type: integer, description: "The tickets that can be bought now."}
-        lowestPriceCents: {type: integer, description: "Among the types in `state`."}
+        state: {$ref: '#/components/schemas/SaleState'}
+        remainingCount: {type: integer, description: 'The tickets that can be bought now.'}
+        lowestPriceCents: {type: integer, description: 'Among the types in `state`.'}
         hasSeveralPrices: {type: boolean, description: 'Whether the price reads "From".'}
     EventListItem:
       type: object
       required: [event, sale]
       properties:
-        event: {$ref: "#/components/schemas/EventSummary"}
-        sale: {$ref: "#/components/schemas/EventSale"}
+        event: {$ref: '#/components/schemas/EventSummary'}
+        sale: {$ref: '#/components/schemas/EventSale'}
     EventPage:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: "#/components/schemas/EventListItem"}}
+        items: {type: array, items: {$ref: '#/components/schemas/EventListItem'}}
         nextCursor: {type: string}
     TicketType:
       type: object
@@ -872,7 +872,7 @@ components:
         priceCents: {type: integer}
         remainingCount: {type: integer}
         maxPerOrder: {type: integer}
-        saleState: {$ref: "#/components/schemas/SaleState"}
+        saleState: {$ref: '#/components/schemas/SaleState'}
         saleStartsAt: {type: string, format: date-time}
         saleEndsAt: {type: string, format: date-time}
     DjSummary:
@@ -881,14 +881,14 @@ components:
       properties:
         id: {type: string, format: uuid}
         name: {type: string}
-        photo: {$ref: "#/components/schemas/Image"}
+        photo: {$ref: '#/components/schemas/Image'}
     Slot:
       type: object
       required: [id, version, dj, floor, startsAt, endsAt]
       properties:
         id: {type: string, format: uuid}
         version: {type: integer}
-        dj: {$ref: "#/components/schemas/DjSummary"}
+        dj: {$ref: '#/components/schemas/DjSummary'}
         floor: {type: string}
         startsAt: {type: string, format: date-time}
         endsAt: {type: string, format: date-time}
@@ -897,26 +897,26 @@ components:
       description: Ticket types are sorted by price, and slots by start and floor.
       required: [event, description, dressCode, venueAddress, hasVipAreas, sale, ticketTypes, slots]
       properties:
-        event: {$ref: "#/components/schemas/EventSummary"}
+        event: {$ref: '#/components/schemas/EventSummary'}
         description: {type: string}
         dressCode: {type: string}
         venueAddress: {type: string}
         hasVipAreas: {type: boolean}
-        sale: {$ref: "#/components/schemas/EventSale"}
-        ticketTypes: {type: array, items: {$ref: "#/components/schemas/TicketType"}}
-        slots: {type: array, items: {$ref: "#/components/schemas/Slot"}}
+        sale: {$ref: '#/components/schemas/EventSale'}
+        ticketTypes: {type: array, items: {$ref: '#/components/schemas/TicketType'}}
+        slots: {type: array, items: {$ref: '#/components/schemas/Slot'}}
     AdminEventListItem:
       type: object
       required: [event, sold, stock]
       properties:
-        event: {$ref: "#/components/schemas/EventSummary"}
+        event: {$ref: '#/components/schemas/EventSummary'}
         sold: {type: integer}
         stock: {type: integer}
     AdminEventPage:
       type: object
       required: [items]
       properties:
-        items: {type: array, items: {$ref: "#/components/schemas/AdminEventListItem"}}
+        items: {type: array, items: {$ref: '#/components/schemas/AdminEventListItem'}}
         nextCursor: {type: string}
     AdminTicketType:
       type: object
@@ -927,7 +927,7 @@ components:
         name: {type: string}
         priceCents: {type: integer}
         stock: {type: integer}
-        sold: {type: integer, description: "Includes unpaid reservations."}
+        sold: {type: integer, description: 'Includes unpaid reservations.'}
         maxPerOrder: {type: integer}
         saleStartsAt: {type: string, format: date-time}
         saleEndsAt: {type: string, format: date-time}
@@ -935,13 +935,13 @@ components:
       type: object
       required: [event, version, description, dressCode, hasSales, ticketTypes, slots]
       properties:
-        event: {$ref: "#/components/schemas/EventSummary"}
+        event: {$ref: '#/components/schemas/EventSummary'}
         version: {type: integer}
         description: {type: string}
         dressCode: {type: string}
-        hasSales: {type: boolean, description: "Whether it has orders or bookings, so cannot be deleted."}
-        ticketTypes: {type: array, items: {$ref: "#/components/schemas/AdminTicketType"}}
-        slots: {type: array, items: {$ref: "#/components/schemas/Slot"}}
+        hasSales: {type: boolean, description: 'Whether it has orders or bookings, so cannot be deleted.'}
+        ticketTypes: {type: array, items: {$ref: '#/components/schemas/AdminTicketType'}}
+        slots: {type: array, items: {$ref: '#/components/schemas/Slot'}}
     EventInput:
       type: object
       required: [venueId, title, doorsAt, startsAt, endsAt, dressCode, description, isPublished]
@@ -2139,43 +2139,43 @@ paths:
       x-roles: [public]
       security: []
       parameters:
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of posts.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/PostPage"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/PostPage'}
+        default: {$ref: '#/components/responses/Refusal'}
   /posts/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getPost
       summary: Returns a published post. A scheduled one is `NOT_FOUND`.
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The post.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Post"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Post'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/posts:
     get:
       operationId: listAdminPosts
       summary: Lists all posts, newest first, with scheduled posts and linked events in any status.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of posts.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/PostPage"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/PostPage'}
+        default: {$ref: '#/components/responses/Refusal'}
     post:
       operationId: createPost
       summary: Creates a post. Refuses with `IMAGE_NOT_FOUND`.
@@ -2184,53 +2184,53 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/PostInput"}
+            schema: {$ref: '#/components/schemas/PostInput'}
       responses:
-        "201":
+        '201':
           description: The new post.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Post"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Post'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/posts/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getAdminPost
       summary: Returns a post, even a scheduled one, with its linked event in any status.
       x-roles: [admin]
       responses:
-        "200":
+        '200':
           description: The post.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Post"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Post'}
+        default: {$ref: '#/components/responses/Refusal'}
     put:
       operationId: updatePost
       summary: Edits a post. Refuses with `EDIT_CONFLICT` and `IMAGE_NOT_FOUND`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/PostInput"}
+            schema: {$ref: '#/components/schemas/PostInput'}
       responses:
-        "200":
+        '200':
           description: The updated post.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Post"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Post'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deletePost
       summary: Deletes a post.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /djs:
     get:
       operationId: listDjs
@@ -2238,27 +2238,27 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The DJs.
           content:
             application/json:
-              schema: {type: array, items: {$ref: "#/components/schemas/Dj"}}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {type: array, items: {$ref: '#/components/schemas/Dj'}}
+        default: {$ref: '#/components/responses/Refusal'}
   /djs/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getDj
       summary: Returns a DJ with the sets at published events that have not ended, in date order.
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The profile.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/DjProfile"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/DjProfile'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/djs:
     post:
       operationId: createDj
@@ -2268,43 +2268,43 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/DjInput"}
+            schema: {$ref: '#/components/schemas/DjInput'}
       responses:
-        "201":
+        '201':
           description: The new DJ.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Dj"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Dj'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/djs/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateDj
       summary: Edits a DJ. Refuses with `EDIT_CONFLICT` and `IMAGE_NOT_FOUND`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/DjInput"}
+            schema: {$ref: '#/components/schemas/DjInput'}
       responses:
-        "200":
+        '200':
           description: The updated DJ.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Dj"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Dj'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deleteDj
       summary: >-
         Deletes a DJ with the sets at past and cancelled events. Refuses with `DJ_HAS_UPCOMING_SETS`.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /faq:
     get:
       operationId: listFaqEntries
@@ -2312,12 +2312,12 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The entries.
           content:
             application/json:
-              schema: {type: array, items: {$ref: "#/components/schemas/FaqEntry"}}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {type: array, items: {$ref: '#/components/schemas/FaqEntry'}}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/faq:
     post:
       operationId: createFaqEntry
@@ -2327,14 +2327,14 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/FaqEntryInput"}
+            schema: {$ref: '#/components/schemas/FaqEntryInput'}
       responses:
-        "201":
+        '201':
           description: The new entry.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/FaqEntry"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/FaqEntry'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/faq/reorder:
     post:
       operationId: reorderFaqEntries
@@ -2345,42 +2345,42 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/FaqOrderInput"}
+            schema: {$ref: '#/components/schemas/FaqOrderInput'}
       responses:
-        "200":
+        '200':
           description: The entries in their new order.
           content:
             application/json:
-              schema: {type: array, items: {$ref: "#/components/schemas/FaqEntry"}}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {type: array, items: {$ref: '#/components/schemas/FaqEntry'}}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/faq/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateFaqEntry
       summary: Edits an entry. Refuses with `EDIT_CONFLICT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/FaqEntryInput"}
+            schema: {$ref: '#/components/schemas/FaqEntryInput'}
       responses:
-        "200":
+        '200':
           description: The updated entry.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/FaqEntry"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/FaqEntry'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deleteFaqEntry
       summary: Deletes an entry.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /me/check-in:
     get:
       operationId: listCheckInEvents
@@ -2507,18 +2507,18 @@ paths:
       parameters:
         - {name: venueId, in: query, schema: {type: string, format: uuid}}
         - {name: hasTickets, in: query, schema: {type: boolean}}
-        - $ref: "#/components/parameters/Search"
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of events.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/EventPage"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/EventPage'}
+        default: {$ref: '#/components/responses/Refusal'}
   /events/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getEvent
       summary: >-
@@ -2526,12 +2526,12 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The event.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/EventDetail"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/EventDetail'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/events:
     get:
       operationId: listAdminEvents
@@ -2539,16 +2539,16 @@ paths:
         Lists the events in every status. `upcoming` is in date order and `past` is newest first.
       x-roles: [admin]
       parameters:
-        - {name: period, in: query, required: true, schema: {$ref: "#/components/schemas/EventPeriod"}}
-        - $ref: "#/components/parameters/Search"
-        - $ref: "#/components/parameters/Cursor"
+        - {name: period, in: query, required: true, schema: {$ref: '#/components/schemas/EventPeriod'}}
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of events.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminEventPage"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminEventPage'}
+        default: {$ref: '#/components/responses/Refusal'}
     post:
       operationId: createEvent
       summary: >-
@@ -2558,70 +2558,70 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/EventInput"}
+            schema: {$ref: '#/components/schemas/EventInput'}
       responses:
-        "201":
+        '201':
           description: The new event.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminEvent"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminEvent'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/events/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getAdminEvent
       summary: Returns an event in any status, with its ticket types and slots.
       x-roles: [admin]
       responses:
-        "200":
+        '200':
           description: The event.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminEvent"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminEvent'}
+        default: {$ref: '#/components/responses/Refusal'}
     put:
       operationId: updateEvent
       summary: >-
         Edits, publishes or unpublishes an event. Slots that no longer fit move with `startsAt`. Refuses like `createEvent`, and with `EDIT_CONFLICT`, `EVENT_CANCELLED`, `EVENT_HAS_SALES` (unpublishing), `EVENT_HAS_VIP_BOOKINGS` (changing the venue) and `SLOT_OUTSIDE_EVENT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/EventInput"}
+            schema: {$ref: '#/components/schemas/EventInput'}
       responses:
-        "200":
+        '200':
           description: The updated event.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminEvent"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminEvent'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deleteEvent
       summary: >-
         Deletes an event with its ticket types and slots. An event with orders or bookings is refused with `EVENT_HAS_SALES`, and can be cancelled instead.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/events/{id}/duplicate:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     post:
       operationId: duplicateEvent
       summary: >-
         Copies an event with its ticket types and slots into a draft, one week later on the venue's clock. Refuses with `EVENT_TOO_LONG` when a clock change takes the copy past 22 hours.
       x-roles: [admin]
       responses:
-        "201":
+        '201':
           description: The draft.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminEvent"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminEvent'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/ticket-types:
     post:
       operationId: createTicketType
@@ -2634,44 +2634,44 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/TicketTypeInput"}
+            schema: {$ref: '#/components/schemas/TicketTypeInput'}
       responses:
-        "201":
+        '201':
           description: The new ticket type.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminTicketType"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminTicketType'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/ticket-types/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateTicketType
       summary: >-
         Edits a ticket type. A `saleEndsAt` in the past ends its sale. Refuses like `createTicketType`, and with `EDIT_CONFLICT` and `STOCK_BELOW_SOLD`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/TicketTypeInput"}
+            schema: {$ref: '#/components/schemas/TicketTypeInput'}
       responses:
-        "200":
+        '200':
           description: The updated ticket type.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/AdminTicketType"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/AdminTicketType'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deleteTicketType
       summary: >-
         Deletes a ticket type. Refuses with `TICKET_TYPE_HAS_SALES` (end its sale instead) and `EVENT_CANCELLED`.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/slots:
     post:
       operationId: createSlot
@@ -2684,42 +2684,42 @@ paths:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/SlotInput"}
+            schema: {$ref: '#/components/schemas/SlotInput'}
       responses:
-        "201":
+        '201':
           description: The new slot.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Slot"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Slot'}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/slots/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateSlot
       summary: Edits a slot. Refuses like `createSlot`, and with `EDIT_CONFLICT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: {$ref: "#/components/schemas/SlotInput"}
+            schema: {$ref: '#/components/schemas/SlotInput'}
       responses:
-        "200":
+        '200':
           description: The updated slot.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Slot"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Slot'}
+        default: {$ref: '#/components/responses/Refusal'}
     delete:
       operationId: deleteSlot
       summary: Deletes a slot. Refuses with `EVENT_CANCELLED`.
       x-roles: [admin]
       responses:
-        "204": {description: Deleted.}
-        default: {$ref: "#/components/responses/Refusal"}
+        '204': {description: Deleted.}
+        default: {$ref: '#/components/responses/Refusal'}
   /admin/media:
     post:
       operationId: uploadImage
@@ -2736,12 +2736,12 @@ paths:
               properties:
                 file: {type: string, format: binary, maxLength: 15728640}
       responses:
-        "201":
+        '201':
           description: The stored image.
           content:
             application/json:
-              schema: {$ref: "#/components/schemas/Image"}
-        default: {$ref: "#/components/responses/Refusal"}
+              schema: {$ref: '#/components/schemas/Image'}
+        default: {$ref: '#/components/responses/Refusal'}
   /me/notifications:
     get:
       operationId: listNotifications

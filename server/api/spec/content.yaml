@@ -8,43 +8,43 @@ paths:
       x-roles: [public]
       security: []
       parameters:
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of posts.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/PostPage" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/PostPage' }
+        default: { $ref: '#/components/responses/Refusal' }
   /posts/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getPost
       summary: Returns a published post. A scheduled one is `NOT_FOUND`.
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The post.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Post" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/posts:
     get:
       operationId: listAdminPosts
       summary: Lists all posts, newest first, with scheduled posts and linked events in any status.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of posts.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/PostPage" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/PostPage' }
+        default: { $ref: '#/components/responses/Refusal' }
     post:
       operationId: createPost
       summary: Creates a post. Refuses with `IMAGE_NOT_FOUND`.
@@ -53,53 +53,53 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/PostInput" }
+            schema: { $ref: '#/components/schemas/PostInput' }
       responses:
-        "201":
+        '201':
           description: The new post.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Post" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/posts/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getAdminPost
       summary: Returns a post, even a scheduled one, with its linked event in any status.
       x-roles: [admin]
       responses:
-        "200":
+        '200':
           description: The post.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Post" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Refusal' }
     put:
       operationId: updatePost
       summary: Edits a post. Refuses with `EDIT_CONFLICT` and `IMAGE_NOT_FOUND`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/PostInput" }
+            schema: { $ref: '#/components/schemas/PostInput' }
       responses:
-        "200":
+        '200':
           description: The updated post.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Post" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Post' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deletePost
       summary: Deletes a post.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
   /djs:
     get:
       operationId: listDjs
@@ -107,28 +107,27 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The DJs.
           content:
             application/json:
-              schema:
-                { type: array, items: { $ref: "#/components/schemas/Dj" } }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { type: array, items: { $ref: '#/components/schemas/Dj' } }
+        default: { $ref: '#/components/responses/Refusal' }
   /djs/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getDj
       summary: Returns a DJ with the sets at published events that have not ended, in date order.
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The profile.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/DjProfile" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/DjProfile' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/djs:
     post:
       operationId: createDj
@@ -138,35 +137,35 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/DjInput" }
+            schema: { $ref: '#/components/schemas/DjInput' }
       responses:
-        "201":
+        '201':
           description: The new DJ.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Dj" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Dj' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/djs/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateDj
       summary: Edits a DJ. Refuses with `EDIT_CONFLICT` and `IMAGE_NOT_FOUND`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/DjInput" }
+            schema: { $ref: '#/components/schemas/DjInput' }
       responses:
-        "200":
+        '200':
           description: The updated DJ.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Dj" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Dj' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deleteDj
       summary: >-
@@ -174,8 +173,8 @@ paths:
         `DJ_HAS_UPCOMING_SETS`.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
   /faq:
     get:
       operationId: listFaqEntries
@@ -183,16 +182,12 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The entries.
           content:
             application/json:
-              schema:
-                {
-                  type: array,
-                  items: { $ref: "#/components/schemas/FaqEntry" },
-                }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { type: array, items: { $ref: '#/components/schemas/FaqEntry' } }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/faq:
     post:
       operationId: createFaqEntry
@@ -202,14 +197,14 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/FaqEntryInput" }
+            schema: { $ref: '#/components/schemas/FaqEntryInput' }
       responses:
-        "201":
+        '201':
           description: The new entry.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/FaqEntry" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/FaqEntry' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/faq/reorder:
     post:
       operationId: reorderFaqEntries
@@ -221,46 +216,42 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/FaqOrderInput" }
+            schema: { $ref: '#/components/schemas/FaqOrderInput' }
       responses:
-        "200":
+        '200':
           description: The entries in their new order.
           content:
             application/json:
-              schema:
-                {
-                  type: array,
-                  items: { $ref: "#/components/schemas/FaqEntry" },
-                }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { type: array, items: { $ref: '#/components/schemas/FaqEntry' } }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/faq/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateFaqEntry
       summary: Edits an entry. Refuses with `EDIT_CONFLICT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/FaqEntryInput" }
+            schema: { $ref: '#/components/schemas/FaqEntryInput' }
       responses:
-        "200":
+        '200':
           description: The updated entry.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/FaqEntry" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/FaqEntry' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deleteFaqEntry
       summary: Deletes an entry.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
 components:
   schemas:
     ErrorCode:
@@ -274,14 +265,14 @@ components:
         version: { type: integer }
         title: { type: string }
         body: { type: string }
-        image: { $ref: "#/components/schemas/Image" }
-        event: { $ref: "#/components/schemas/EventSummary" }
+        image: { $ref: '#/components/schemas/Image' }
+        event: { $ref: '#/components/schemas/EventSummary' }
         publishedAt: { type: string, format: date-time }
     PostPage:
       type: object
       required: [items]
       properties:
-        items: { type: array, items: { $ref: "#/components/schemas/Post" } }
+        items: { type: array, items: { $ref: '#/components/schemas/Post' } }
         nextCursor: { type: string }
     PostInput:
       type: object
@@ -300,7 +291,7 @@ components:
         id: { type: string, format: uuid }
         version: { type: integer }
         name: { type: string }
-        photo: { $ref: "#/components/schemas/Image" }
+        photo: { $ref: '#/components/schemas/Image' }
         bio: { type: string }
         genres: { type: array, items: { type: string } }
     DjSet:
@@ -308,7 +299,7 @@ components:
       required: [slotId, event, floor, startsAt, endsAt]
       properties:
         slotId: { type: string, format: uuid }
-        event: { $ref: "#/components/schemas/EventSummary" }
+        event: { $ref: '#/components/schemas/EventSummary' }
         floor: { type: string }
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
@@ -316,9 +307,8 @@ components:
       type: object
       required: [dj, upcomingSets]
       properties:
-        dj: { $ref: "#/components/schemas/Dj" }
-        upcomingSets:
-          { type: array, items: { $ref: "#/components/schemas/DjSet" } }
+        dj: { $ref: '#/components/schemas/Dj' }
+        upcomingSets: { type: array, items: { $ref: '#/components/schemas/DjSet' } }
     DjInput:
       type: object
       required: [name, bio, genres]
@@ -326,12 +316,7 @@ components:
         name: { type: string, pattern: '\S', maxLength: 80 }
         photoId: { type: string, format: uuid }
         bio: { type: string, maxLength: 4000 }
-        genres:
-          {
-            type: array,
-            maxItems: 8,
-            items: { type: string, pattern: '\S', maxLength: 30 },
-          }
+        genres: { type: array, maxItems: 8, items: { type: string, pattern: '\S', maxLength: 30 } }
     FaqEntry:
       type: object
       required: [id, version, category, question, answer]
@@ -352,5 +337,4 @@ components:
       type: object
       required: [entryIds]
       properties:
-        entryIds:
-          { type: array, maxItems: 1000, items: { type: string, format: uuid } }
+        entryIds: { type: array, maxItems: 1000, items: { type: string, format: uuid } }

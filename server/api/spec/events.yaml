@@ -11,18 +11,18 @@ paths:
       parameters:
         - { name: venueId, in: query, schema: { type: string, format: uuid } }
         - { name: hasTickets, in: query, schema: { type: boolean } }
-        - $ref: "#/components/parameters/Search"
-        - $ref: "#/components/parameters/Cursor"
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of events.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/EventPage" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/EventPage' }
+        default: { $ref: '#/components/responses/Refusal' }
   /events/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getEvent
       summary: >-
@@ -31,12 +31,12 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        "200":
+        '200':
           description: The event.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/EventDetail" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/EventDetail' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/events:
     get:
       operationId: listAdminEvents
@@ -44,21 +44,16 @@ paths:
         Lists the events in every status. `upcoming` is in date order and `past` is newest first.
       x-roles: [admin]
       parameters:
-        - {
-            name: period,
-            in: query,
-            required: true,
-            schema: { $ref: "#/components/schemas/EventPeriod" },
-          }
-        - $ref: "#/components/parameters/Search"
-        - $ref: "#/components/parameters/Cursor"
+        - { name: period, in: query, required: true, schema: { $ref: '#/components/schemas/EventPeriod' } }
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
       responses:
-        "200":
+        '200':
           description: One page of events.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminEventPage" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminEventPage' }
+        default: { $ref: '#/components/responses/Refusal' }
     post:
       operationId: createEvent
       summary: >-
@@ -70,28 +65,28 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/EventInput" }
+            schema: { $ref: '#/components/schemas/EventInput' }
       responses:
-        "201":
+        '201':
           description: The new event.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminEvent" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminEvent' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/events/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     get:
       operationId: getAdminEvent
       summary: Returns an event in any status, with its ticket types and slots.
       x-roles: [admin]
       responses:
-        "200":
+        '200':
           description: The event.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminEvent" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminEvent' }
+        default: { $ref: '#/components/responses/Refusal' }
     put:
       operationId: updateEvent
       summary: >-
@@ -100,19 +95,19 @@ paths:
         (unpublishing), `EVENT_HAS_VIP_BOOKINGS` (changing the venue) and `SLOT_OUTSIDE_EVENT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/EventInput" }
+            schema: { $ref: '#/components/schemas/EventInput' }
       responses:
-        "200":
+        '200':
           description: The updated event.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminEvent" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminEvent' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deleteEvent
       summary: >-
@@ -120,11 +115,11 @@ paths:
         refused with `EVENT_HAS_SALES`, and can be cancelled instead.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/events/{id}/duplicate:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     post:
       operationId: duplicateEvent
       summary: >-
@@ -132,12 +127,12 @@ paths:
         clock. Refuses with `EVENT_TOO_LONG` when a clock change takes the copy past 22 hours.
       x-roles: [admin]
       responses:
-        "201":
+        '201':
           description: The draft.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminEvent" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminEvent' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/ticket-types:
     post:
       operationId: createTicketType
@@ -147,27 +142,22 @@ paths:
         `EVENT_CANCELLED`.
       x-roles: [admin]
       parameters:
-        - {
-            name: eventId,
-            in: query,
-            required: true,
-            schema: { type: string, format: uuid },
-          }
+        - { name: eventId, in: query, required: true, schema: { type: string, format: uuid } }
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/TicketTypeInput" }
+            schema: { $ref: '#/components/schemas/TicketTypeInput' }
       responses:
-        "201":
+        '201':
           description: The new ticket type.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminTicketType" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminTicketType' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/ticket-types/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateTicketType
       summary: >-
@@ -175,19 +165,19 @@ paths:
         `createTicketType`, and with `EDIT_CONFLICT` and `STOCK_BELOW_SOLD`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/TicketTypeInput" }
+            schema: { $ref: '#/components/schemas/TicketTypeInput' }
       responses:
-        "200":
+        '200':
           description: The updated ticket type.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/AdminTicketType" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/AdminTicketType' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deleteTicketType
       summary: >-
@@ -195,8 +185,8 @@ paths:
         `EVENT_CANCELLED`.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/slots:
     post:
       operationId: createSlot
@@ -206,52 +196,47 @@ paths:
         `SLOT_OVERLAP` (on one floor) and `EVENT_CANCELLED`.
       x-roles: [admin]
       parameters:
-        - {
-            name: eventId,
-            in: query,
-            required: true,
-            schema: { type: string, format: uuid },
-          }
+        - { name: eventId, in: query, required: true, schema: { type: string, format: uuid } }
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/SlotInput" }
+            schema: { $ref: '#/components/schemas/SlotInput' }
       responses:
-        "201":
+        '201':
           description: The new slot.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Slot" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Slot' }
+        default: { $ref: '#/components/responses/Refusal' }
   /admin/slots/{id}:
     parameters:
-      - $ref: "#/components/parameters/PathId"
+      - $ref: '#/components/parameters/PathId'
     put:
       operationId: updateSlot
       summary: Edits a slot. Refuses like `createSlot`, and with `EDIT_CONFLICT`.
       x-roles: [admin]
       parameters:
-        - $ref: "#/components/parameters/Version"
+        - $ref: '#/components/parameters/Version'
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: "#/components/schemas/SlotInput" }
+            schema: { $ref: '#/components/schemas/SlotInput' }
       responses:
-        "200":
+        '200':
           description: The updated slot.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Slot" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Slot' }
+        default: { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: deleteSlot
       summary: Deletes a slot. Refuses with `EVENT_CANCELLED`.
       x-roles: [admin]
       responses:
-        "204": { description: Deleted. }
-        default: { $ref: "#/components/responses/Refusal" }
+        '204': { description: Deleted. }
+        default: { $ref: '#/components/responses/Refusal' }
 components:
   schemas:
     ErrorCode:
@@ -275,25 +260,21 @@ components:
       description: The ticket types of an event, summed up for its card.
       required: [state, remainingCount, hasSeveralPrices]
       properties:
-        state: { $ref: "#/components/schemas/SaleState" }
-        remainingCount:
-          { type: integer, description: "The tickets that can be bought now." }
-        lowestPriceCents:
-          { type: integer, description: "Among the types in `state`." }
-        hasSeveralPrices:
-          { type: boolean, description: 'Whether the price reads "From".' }
+        state: { $ref: '#/components/schemas/SaleState' }
+        remainingCount: { type: integer, description: 'The tickets that can be bought now.' }
+        lowestPriceCents: { type: integer, description: 'Among the types in `state`.' }
+        hasSeveralPrices: { type: boolean, description: 'Whether the price reads "From".' }
     EventListItem:
       type: object
       required: [event, sale]
       properties:
-        event: { $ref: "#/components/schemas/EventSummary" }
-        sale: { $ref: "#/components/schemas/EventSale" }
+        event: { $ref: '#/components/schemas/EventSummary' }
+        sale: { $ref: '#/components/schemas/EventSale' }
     EventPage:
       type: object
       required: [items]
       properties:
-        items:
-          { type: array, items: { $ref: "#/components/schemas/EventListItem" } }
+        items: { type: array, items: { $ref: '#/components/schemas/EventListItem' } }
         nextCursor: { type: string }
     TicketType:
       type: object
@@ -304,7 +285,7 @@ components:
         priceCents: { type: integer }
         remainingCount: { type: integer }
         maxPerOrder: { type: integer }
-        saleState: { $ref: "#/components/schemas/SaleState" }
+        saleState: { $ref: '#/components/schemas/SaleState' }
         saleStartsAt: { type: string, format: date-time }
         saleEndsAt: { type: string, format: date-time }
     DjSummary:
@@ -313,57 +294,42 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
-        photo: { $ref: "#/components/schemas/Image" }
+        photo: { $ref: '#/components/schemas/Image' }
     Slot:
       type: object
       required: [id, version, dj, floor, startsAt, endsAt]
       properties:
         id: { type: string, format: uuid }
         version: { type: integer }
-        dj: { $ref: "#/components/schemas/DjSummary" }
+        dj: { $ref: '#/components/schemas/DjSummary' }
         floor: { type: string }
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
     EventDetail:
       type: object
       description: Ticket types are sorted by price, and slots by start and floor.
-      required:
-        [
-          event,
-          description,
-          dressCode,
-          venueAddress,
-          hasVipAreas,
-          sale,
-          ticketTypes,
-          slots,
-        ]
+      required: [event, description, dressCode, venueAddress, hasVipAreas, sale, ticketTypes, slots]
       properties:
-        event: { $ref: "#/components/schemas/EventSummary" }
+        event: { $ref: '#/components/schemas/EventSummary' }
         description: { type: string }
         dressCode: { type: string }
         venueAddress: { type: string }
         hasVipAreas: { type: boolean }
-        sale: { $ref: "#/components/schemas/EventSale" }
-        ticketTypes:
-          { type: array, items: { $ref: "#/components/schemas/TicketType" } }
-        slots: { type: array, items: { $ref: "#/components/schemas/Slot" } }
+        sale: { $ref: '#/components/schemas/EventSale' }
+        ticketTypes: { type: array, items: { $ref: '#/components/schemas/TicketType' } }
+        slots: { type: array, items: { $ref: '#/components/schemas/Slot' } }
     AdminEventListItem:
       type: object
       required: [event, sold, stock]
       properties:
-        event: { $ref: "#/components/schemas/EventSummary" }
+        event: { $ref: '#/components/schemas/EventSummary' }
         sold: { type: integer }
         stock: { type: integer }
     AdminEventPage:
       type: object
       required: [items]
       properties:
-        items:
-          {
-            type: array,
-            items: { $ref: "#/components/schemas/AdminEventListItem" },
-          }
+        items: { type: array, items: { $ref: '#/components/schemas/AdminEventListItem' } }
         nextCursor: { type: string }
     AdminTicketType:
       type: object
@@ -374,43 +340,24 @@ components:
         name: { type: string }
         priceCents: { type: integer }
         stock: { type: integer }
-        sold: { type: integer, description: "Includes unpaid reservations." }
+        sold: { type: integer, description: 'Includes unpaid reservations.' }
         maxPerOrder: { type: integer }
         saleStartsAt: { type: string, format: date-time }
         saleEndsAt: { type: string, format: date-time }
     AdminEvent:
       type: object
-      required:
-        [event, version, description, dressCode, hasSales, ticketTypes, slots]
+      required: [event, version, description, dressCode, hasSales, ticketTypes, slots]
       properties:
-        event: { $ref: "#/components/schemas/EventSummary" }
+        event: { $ref: '#/components/schemas/EventSummary' }
         version: { type: integer }
         description: { type: string }
         dressCode: { type: string }
-        hasSales:
-          {
-            type: boolean,
-            description: "Whether it has orders or bookings, so cannot be deleted.",
-          }
-        ticketTypes:
-          {
-            type: array,
-            items: { $ref: "#/components/schemas/AdminTicketType" },
-          }
-        slots: { type: array, items: { $ref: "#/components/schemas/Slot" } }
+        hasSales: { type: boolean, description: 'Whether it has orders or bookings, so cannot be deleted.' }
+        ticketTypes: { type: array, items: { $ref: '#/components/schemas/AdminTicketType' } }
+        slots: { type: array, items: { $ref: '#/components/schemas/Slot' } }
     EventInput:
       type: object
-      required:
-        [
-          venueId,
-          title,
-          doorsAt,
-          startsAt,
-          endsAt,
-          dressCode,
-          description,
-          isPublished,
-        ]
+      required: [venueId, title, doorsAt, startsAt, endsAt, dressCode, description, isPublished]
       properties:
         venueId: { type: string, format: uuid }
         title: { type: string, pattern: '\S', maxLength: 120 }

@@ -17,12 +17,12 @@ paths:
               properties:
                 file: { type: string, format: binary, maxLength: 15728640 }
       responses:
-        "201":
+        '201':
           description: The stored image.
           content:
             application/json:
-              schema: { $ref: "#/components/schemas/Image" }
-        default: { $ref: "#/components/responses/Refusal" }
+              schema: { $ref: '#/components/schemas/Image' }
+        default: { $ref: '#/components/responses/Refusal' }
 components:
   schemas:
     ErrorCode:
