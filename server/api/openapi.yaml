@@ -1034,8 +1034,8 @@ components:
       type: object
       required: [type]
       properties:
-        type: {$ref: '#/components/schemas/RealtimeMessageType'}
-        topic: {$ref: '#/components/schemas/RealtimeTopic'}
+        type: {$ref: "#/components/schemas/RealtimeMessageType"}
+        topic: {$ref: "#/components/schemas/RealtimeTopic"}
         eventId:
           type: string
           format: uuid
@@ -1045,7 +1045,7 @@ components:
           description: |
             Set for the topic `stock`: every ticket type of the event. Write the counts into the
             cache instead of refetching.
-          items: {$ref: '#/components/schemas/RealtimeStock'}
+          items: {$ref: "#/components/schemas/RealtimeStock"}
           x-go-type-skip-optional-pointer: true
         admittedCount:
           type: integer
@@ -2773,8 +2773,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '204': {description: The process runs.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: The process runs.}
+        default: {$ref: "#/components/responses/Refusal"}
   /readyz:
     get:
       operationId: getReadiness
@@ -2782,8 +2782,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '204': {description: The instance can serve requests.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "204": {description: The instance can serve requests.}
+        default: {$ref: "#/components/responses/Refusal"}
   /ws:
     get:
       operationId: openWebSocket
@@ -2797,8 +2797,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '101': {description: The connection is now a WebSocket.}
-        default: {$ref: '#/components/responses/Refusal'}
+        "101": {description: The connection is now a WebSocket.}
+        default: {$ref: "#/components/responses/Refusal"}
   /card-providers:
     get:
       operationId: listCardProviders

@@ -6,8 +6,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '204': { description: The process runs. }
-        default: { $ref: '#/components/responses/Refusal' }
+        "204": { description: The process runs. }
+        default: { $ref: "#/components/responses/Refusal" }
   /readyz:
     get:
       operationId: getReadiness
@@ -15,8 +15,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '204': { description: The instance can serve requests. }
-        default: { $ref: '#/components/responses/Refusal' }
+        "204": { description: The instance can serve requests. }
+        default: { $ref: "#/components/responses/Refusal" }
   /ws:
     get:
       operationId: openWebSocket
@@ -30,8 +30,8 @@ paths:
       x-roles: [public]
       security: []
       responses:
-        '101': { description: The connection is now a WebSocket. }
-        default: { $ref: '#/components/responses/Refusal' }
+        "101": { description: The connection is now a WebSocket. }
+        default: { $ref: "#/components/responses/Refusal" }
 components:
   schemas:
     ErrorCode:
@@ -77,8 +77,8 @@ components:
       type: object
       required: [type]
       properties:
-        type: { $ref: '#/components/schemas/RealtimeMessageType' }
-        topic: { $ref: '#/components/schemas/RealtimeTopic' }
+        type: { $ref: "#/components/schemas/RealtimeMessageType" }
+        topic: { $ref: "#/components/schemas/RealtimeTopic" }
         eventId:
           type: string
           format: uuid
@@ -88,7 +88,7 @@ components:
           description: |
             Set for the topic `stock`: every ticket type of the event. Write the counts into the
             cache instead of refetching.
-          items: { $ref: '#/components/schemas/RealtimeStock' }
+          items: { $ref: "#/components/schemas/RealtimeStock" }
           x-go-type-skip-optional-pointer: true
         admittedCount:
           type: integer

@@ -87,7 +87,7 @@ func (h *Hub) checkSessions(ctx context.Context) error {
 	}
 	rows, err := h.queries.ListActiveSessionRoles(ctx, sqlc.ListActiveSessionRolesParams{
 		SessionIDS: database.MapRows(clients, func(c *client) uuid.UUID { return c.sessionID }),
-		Now: h.clock.Now(),
+		Now:        h.clock.Now(),
 	})
 	if err != nil {
 		return fmt.Errorf("read the sessions of %d clients: %w", len(clients), err)
