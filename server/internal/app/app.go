@@ -57,15 +57,21 @@ type App struct {
 	Jobs     []scheduler.Job
 	Metrics  *prometheus.Registry
 
-	logger    *slog.Logger
-	publisher *realtime.Publisher
+	logger       *slog.Logger
+	publisher    *realtime.Publisher
+	realtimePool *pgxpool.Pool
 }
 
 // New builds an instance without starting it.
 func New(dependencies Dependencies) (*App, error) {
-	publisher := realtime.NewPublisher(dependencies.Pool, dependencies.Logger)
+	realtimePool, err := realtime.NewPool(dependencies.Pool.Config())
+	if err != nil {
+		return nil, err
+	}
+	publisher := realtime.NewPublisher(realtimePool, dependencies.Logger)
 	db := database.New(dependencies.Pool, publisher.PublishChange)
 	services := newServices(db, dependencies)
+	services.Realtime = realtime.NewHub(realtimePool, services.Auth, dependencies.Clock, dependencies.Logger)
 	metrics := newMetricsRegistry(dependencies.Pool, services.Realtime)
 	handler, err := httpapi.NewHandler(services, httpapi.Options{
 		Clock:          dependencies.Clock,
@@ -80,22 +86,22 @@ func New(dependencies Dependencies) (*App, error) {
 	jobs := slices.Concat(services.Auth.Jobs(), services.Media.Jobs(), services.Notifications.Jobs(),
 		services.Orders.Jobs(), services.Realtime.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
 	return &App{
-		Handler:   handler,
-		DB:        db,
-		Services:  services,
-		Jobs:      countJobRuns(metrics, jobs),
-		Metrics:   metrics,
-		logger:    dependencies.Logger,
-		publisher: publisher,
+		Handler:      handler,
+		DB:           db,
+		Services:     services,
+		Jobs:         countJobRuns(metrics, jobs),
+		Metrics:      metrics,
+		logger:       dependencies.Logger,
+		publisher:    publisher,
+		realtimePool: realtimePool,
 	}, nil
 }
 
 func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
 	clock, signer := dependencies.Clock, qrcode.NewSigner(dependencies.QRSecret)
-	authService := auth.NewService(db, clock, dependencies.Mailer, dependencies.TokenSecret)
 	orders := order.NewService(db, clock, dependencies.PaymentProviders)
 	return httpapi.Services{
-		Auth:          authService,
+		Auth:          auth.NewService(db, clock, dependencies.Mailer, dependencies.TokenSecret),
 		Bonus:         bonus.NewService(db, clock, signer),
 		CheckIns:      checkin.NewService(db, clock, signer),
 		Content:       content.NewService(db, clock),
@@ -104,7 +110,6 @@ func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {
 		Media:         media.NewService(db, clock, dependencies.MediaDirectory),
 		Notifications: notification.NewService(db, clock, dependencies.Mailer),
 		Orders:        orders,
-		Realtime:      realtime.NewHub(dependencies.Pool, authService, clock, dependencies.Logger),
 		Reports:       report.NewService(db, clock),
 		Tickets:       ticket.NewService(db, clock, signer),
 		Users:         user.NewService(db, clock),

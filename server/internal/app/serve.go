@@ -68,6 +68,7 @@ func (a *App) StartRealtime() (stop func()) {
 	return func() {
 		stopPublisher()
 		stopHub()
+		a.realtimePool.Close()
 	}
 }
 

@@ -130,6 +130,22 @@ func TestChangeCrossesInstances(t *testing.T) {
 	assert.Equal(t, api.RealtimeMessageTypeChange, socket.WaitForChange(api.RealtimeTopicTickets).Type)
 }
 
+func TestStockMessageDoesNotWaitForRequestPool(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	busyInstance, eventID := server.StartInstance(), server.CreateTonightEvent().ID
+	socket := server.CreateUser(api.RoleGuest).ConnectTo(busyInstance).Subscribe()
+	for range busyInstance.Pool.Config().MaxConns {
+		connection, err := busyInstance.Pool.Acquire(t.Context())
+		require.NoError(t, err)
+		t.Cleanup(connection.Release)
+	}
+
+	server.CommitChanges(database.Change{Topic: database.TopicStock, EventID: eventID})
+
+	assert.Equal(t, &eventID, socket.WaitForChange(api.RealtimeTopicStock).EventID)
+}
+
 func TestBatchLargerThanOneNotificationArrives(t *testing.T) {
 	t.Parallel()
 	server := testutil.NewServer(t)
