@@ -1,0 +1,3 @@
+import type { ImageService } from '@/services/imageService';
+
+export const browserImageService: ImageService = { pickImage: async () => null };

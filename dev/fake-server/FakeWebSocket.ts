@@ -1,0 +1,4 @@
+/** A socket that never connects by itself. */
+export class FakeWebSocket {
+  close(): void {}
+}

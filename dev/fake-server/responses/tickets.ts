@@ -1,0 +1,3 @@
+import type { FakeResponses } from '../types';
+
+export const ticketsResponses: FakeResponses = {};

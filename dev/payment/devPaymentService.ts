@@ -1,0 +1,3 @@
+import type { PaymentService } from '@/services/paymentService';
+
+export const devPaymentService: PaymentService = { isAvailable: false };

@@ -1,0 +1,42 @@
+import type { ErrorBody, ErrorCode } from './schema';
+
+/** `UNREACHABLE` stands for a request that got no response within the timeout. */
+export type ApiErrorCode = ErrorCode | 'UNREACHABLE';
+
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  /** The HTTP status, or 0 without a response. */
+  readonly status: number;
+  readonly fields: Record<string, string>;
+
+  constructor(status: number, body: Omit<ErrorBody, 'code'> & { code: ApiErrorCode }) {
+    super(body.message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+  }
+}
+
+/** Reads a failed response. A proxy's error page has no ErrorBody, and counts as a server fault. */
+export function parseApiError(status: number, responseText: string): ApiError {
+  try {
+    const body: ErrorBody = JSON.parse(responseText);
+    if (typeof body.code === 'string') return new ApiError(status, body);
+  } catch {
+    // Handled below, like JSON of another shape.
+  }
+  return new ApiError(status, {
+    code: 'INTERNAL_ERROR',
+    message: `status ${status} without an error body`,
+  });
+}
+
+export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+/** Whether the server refused the request for certain. After any other error, a write may have happened. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status >= 400 && error.status < 500;
+}

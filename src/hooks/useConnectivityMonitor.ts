@@ -1,0 +1,39 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useApi } from '@/api/AccountContext';
+import { useConnectivityStore } from '@/stores/connectivity';
+
+import { useIsForeground } from './useIsForeground';
+import { useIsOnline } from './useIsOnline';
+
+const PROBE_INTERVAL_MS = 2000;
+
+// NetInfo would poll a third party's host. The probe below asks our own server instead.
+configure({ reachabilityShouldRun: () => false });
+
+/** Tracks whether the server can be reached, and makes queries refetch on reconnect and on foreground. */
+export function useConnectivityMonitor(): void {
+  const api = useApi();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
+
+  useEffect(
+    () =>
+      addEventListener(({ isConnected }) =>
+        useConnectivityStore.setState({ hasNetwork: isConnected !== false }),
+      ),
+    [],
+  );
+  useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+
+  useEffect(() => {
+    if (isOnline || !hasNetwork || !isForeground) return;
+    // The client records the outcome of each request in the connectivity store.
+    const timer = setInterval(() => api.GET('/healthz').catch(() => {}), PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [api, isOnline, hasNetwork, isForeground]);
+}

@@ -1,0 +1,3 @@
+import { selectIsOnline, useConnectivityStore } from '@/stores/connectivity';
+
+export const useIsOnline = (): boolean => useConnectivityStore(selectIsOnline);

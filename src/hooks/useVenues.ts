@@ -1,0 +1,3 @@
+import { useApiQuery } from './useApiQuery';
+
+export const useVenues = () => useApiQuery('/venues', {}, { isPersisted: true });

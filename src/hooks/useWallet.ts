@@ -1,0 +1,3 @@
+import { useApiQuery } from './useApiQuery';
+
+export const useWallet = () => useApiQuery('/wallet', {}, { isPersisted: true });

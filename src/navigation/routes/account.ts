@@ -1,0 +1,7 @@
+import type { ScreenMap } from '../types';
+
+export type AccountRoutes = {
+  Profile: undefined;
+};
+
+export const accountScreens: ScreenMap<AccountRoutes> = {};

@@ -1,0 +1,3 @@
+import type { ImageService } from '../imageService';
+
+export const deviceImageService: ImageService = { pickImage: async () => null };

@@ -1,0 +1,3 @@
+import type { PaymentService } from '../paymentService';
+
+export const createStorePaymentService = (): PaymentService => ({ isAvailable: false });

@@ -1,0 +1,4 @@
+export interface PaymentService {
+  /** Whether this phone can pay by card. */
+  isAvailable: boolean;
+}

@@ -1,0 +1,5 @@
+import type { PaymentService } from '@/services/paymentService';
+
+export class FakePaymentService implements PaymentService {
+  isAvailable = true;
+}

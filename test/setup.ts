@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { useConnectivityStore } from '@/stores/connectivity';
+import { usePreferencesStore } from '@/stores/preferences';
+import { useServerClockStore } from '@/stores/serverClock';
+import { useSessionStore } from '@/stores/session';
+import { useToastStore } from '@/stores/toast';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Delivers query results inside the act() call that caused them, not from a later timer.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
+// The query cache's clean-up timers must not keep Jest's process alive.
+const startBackgroundTimer = (timer: ReturnType<typeof setTimeout>) => timer.unref();
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => startBackgroundTimer(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) => startBackgroundTimer(setInterval(callback, delayMs)),
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
+});
+
+beforeEach(async () => {
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  useServerClockStore.setState(useServerClockStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  AppState.currentState = 'active';
+  await AsyncStorage.clear();
+});
