@@ -1,0 +1,20 @@
+import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { useIsScreenActive } from './useIsScreenActive';
+
+const POLL_INTERVAL_MS = 30_000;
+
+/** Refetches on every return to the screen, because most admin screens change one of its figures. */
+export const useAdminOverview = () =>
+  useApiQuery(
+    '/admin/overview',
+    {},
+    {
+      isPersisted: true,
+      enabled: useIsScreenActive(),
+      staleTime: 0,
+      refetchInterval: POLL_INTERVAL_MS,
+    },
+  );
+
+export const useUpcomingAdminEvents = () =>
+  usePagedQuery('/admin/events', { query: { period: 'upcoming' } });
