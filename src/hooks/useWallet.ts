@@ -1,3 +1,6 @@
-import { useApiQuery } from './useApiQuery';
+import { useApiQuery, usePagedQuery } from './useApiQuery';
 
 export const useWallet = () => useApiQuery('/wallet', {}, { isPersisted: true });
+
+export const useWalletTransactions = () =>
+  usePagedQuery('/wallet/transactions', {}, { isPersisted: true });
