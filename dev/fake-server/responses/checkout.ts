@@ -73,6 +73,7 @@ export const checkoutResponses: FakeResponses = {
     totalCents: body.amountCents,
     productId: `eur_${body.amountCents}`,
   }),
+  'GET /orders/{id}': pendingOrder,
   'POST /orders/{id}/receipt': { outcome: 'paid', order: { ...paidOrder, method: 'card' } },
   'POST /orders/{id}/cancel': { ...pendingOrder, status: 'failed' },
   'GET /me/waitlist': [],
