@@ -1,1 +1,15 @@
-export const feed = {} as const;
+export const feed = {
+  emptyTitle: 'No news yet',
+  emptyMessage: 'Announcements from the club appear here.',
+  missingTitle: 'This post was removed',
+  doors: 'Tonight · Doors {{time}}',
+  vipTable: 'VIP table',
+  checkIn: 'Check in',
+  justNow: 'Just now',
+  minutesAgo_one: '{{count}} minute ago',
+  minutesAgo_other: '{{count}} minutes ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  daysAgo_one: '{{count}} day ago',
+  daysAgo_other: '{{count}} days ago',
+} as const;

@@ -1,8 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { CoinPill } from '@/components/bonus/CoinPill';
+import { PostCard } from '@/components/feed/PostCard';
+import { TonightCard } from '@/components/feed/TonightCard';
+import { InboxButton } from '@/components/inbox/InboxButton';
+import { ScreenList } from '@/components/screen/ScreenList';
 import { TabScreen } from '@/components/screen/TabScreen';
+import { Wordmark } from '@/components/ui/Brand';
+import { SkeletonList } from '@/components/ui/Skeleton';
+import { useCheckIn } from '@/hooks/useCheckIn';
+import { usePosts } from '@/hooks/usePosts';
 
 export function FeedScreen() {
   const { t } = useTranslation();
-  return <TabScreen title={t('common.tabs.Feed')}>{null}</TabScreen>;
+  const navigation = useNavigation();
+  const query = usePosts();
+  const checkIn = useCheckIn();
+  const tonight = checkIn.data?.[0];
+  return (
+    <TabScreen
+      title={<Wordmark />}
+      savedAtMs={query.dataUpdatedAt}
+      headerAction={
+        <>
+          <CoinPill />
+          <InboxButton />
+        </>
+      }
+    >
+      <ScreenList
+        query={query}
+        items={query.data}
+        onRefresh={() => Promise.all([query.refetch(), checkIn.refetch()])}
+        header={
+          tonight && (
+            <TonightCard
+              event={tonight.event}
+              ticketCount={tonight.tickets.length}
+              hasVipBooking={tonight.vipBookings.length > 0}
+              onPress={() => navigation.navigate('CheckIn')}
+            />
+          )
+        }
+        skeleton={<SkeletonList count={2} height={320} />}
+        empty={{
+          icon: 'dynamic-feed',
+          title: t('feed.emptyTitle'),
+          message: t('feed.emptyMessage'),
+          action: {
+            label: t('events.browse'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Events' }),
+          },
+        }}
+        renderItem={(post) => (
+          <PostCard post={post} onPress={() => navigation.navigate('Post', { postId: post.id })} />
+        )}
+      />
+    </TabScreen>
+  );
 }

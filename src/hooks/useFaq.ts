@@ -1,0 +1,3 @@
+import { useApiQuery } from './useApiQuery';
+
+export const useFaq = () => useApiQuery('/faq', {}, { isPersisted: true });
