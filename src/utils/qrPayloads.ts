@@ -2,6 +2,9 @@ import type { QrPayloadSeries } from '@/api/schema';
 
 const MAC_LENGTH = 22;
 
+/** The server starts each payload at a multiple of this interval. */
+export const QR_ROTATION_MS = 30_000;
+
 export interface CurrentQrPayload {
   text: string;
   /** The server time at which the next payload replaces this one. */
@@ -25,4 +28,15 @@ export function selectQrPayload(
     }
   }
   return undefined;
+}
+
+/** Returns the time at which the next series begins, or undefined when none begins after `nowMs`. */
+export function findNextSeriesStartMs(
+  allSeries: readonly QrPayloadSeries[],
+  nowMs: number,
+): number | undefined {
+  const laterStartsMs = allSeries
+    .map(({ firstTimestamp }) => firstTimestamp * 1000)
+    .filter((startMs) => startMs > nowMs);
+  return laterStartsMs.length > 0 ? Math.min(...laterStartsMs) : undefined;
 }

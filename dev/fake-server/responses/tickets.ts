@@ -41,7 +41,7 @@ export function createEntryPayloads(id: string, startMs = Date.now()): QrPayload
     series: [
       {
         prefix: `fake.${id}`,
-        firstTimestamp: Math.floor(startMs / 1000),
+        firstTimestamp: Math.floor(startMs / 1000 / STEP_SECONDS) * STEP_SECONDS,
         stepSeconds: STEP_SECONDS,
         macs: FAKE_MAC.repeat((12 * HOUR_MS) / 1000 / STEP_SECONDS),
       },

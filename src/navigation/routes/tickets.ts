@@ -1,3 +1,7 @@
+import { CheckInScreen } from '@/screens/tickets/CheckInScreen';
+import { TicketScreen } from '@/screens/tickets/TicketScreen';
+import { VipPassScreen } from '@/screens/tickets/VipPassScreen';
+
 import type { ScreenMap } from '../types';
 
 export type TicketRoutes = {
@@ -6,4 +10,8 @@ export type TicketRoutes = {
   VipPass: { bookingId: string };
 };
 
-export const ticketScreens: ScreenMap<TicketRoutes> = {};
+export const ticketScreens: ScreenMap<TicketRoutes> = {
+  Ticket: TicketScreen,
+  CheckIn: CheckInScreen,
+  VipPass: VipPassScreen,
+};
