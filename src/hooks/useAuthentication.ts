@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { ProfileInput, User } from '@/api/schema';
 import { useServices } from '@/services/ServicesContext';
 import { setSession, updateSession, useSessionStore } from '@/stores/session';
+import { showToast } from '@/stores/toast';
 
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { useIsOnline } from './useIsOnline';
 
 /** Outlives a sign-out: it gives this phone its own allowance of sign-in attempts. */
 const DEVICE_TOKEN_KEY = 'deviceToken';
@@ -57,9 +60,28 @@ export function useUpdateProfile() {
   });
 }
 
-/** Ends the session on this phone even when the server cannot be told. */
+/** Ends the session on this phone even when the server cannot be told, and at once while offline. */
 export function useSignOut() {
+  const isOnline = useIsOnline();
   return useApiMutation({
-    send: (api) => api.POST('/auth/sign-out').finally(() => setSession(null)),
+    async send(api) {
+      try {
+        return isOnline ? await api.POST('/auth/sign-out') : {};
+      } finally {
+        setSession(null);
+      }
+    },
+  });
+}
+
+/** Keeps the session when the request fails, because the other phones are still signed in. */
+export function useSignOutEverywhere() {
+  const { t } = useTranslation();
+  return useApiMutation({
+    send: (api) => api.POST('/auth/sign-out-everywhere'),
+    onSuccess() {
+      setSession(null);
+      showToast(t('more.signOutEverywhere.done'));
+    },
   });
 }

@@ -1,1 +1,16 @@
-export const reminders = {} as const;
+export const reminders = {
+  title: 'Reminders',
+  on: 'On',
+  off: 'Off',
+  switchLabel: 'Remind me before doors',
+  explanation: 'One notification 2 hours before doors, for each night with a ticket or VIP table.',
+  deniedTitle: 'Notifications are turned off',
+  deniedMessage: 'Allow them for Nightjar in your phone’s settings to get reminders.',
+  openSettings: 'Open settings',
+  upcoming: 'Coming up',
+  emptyTitle: 'No reminders yet',
+  emptyMessage: 'Get a ticket or book a table, and we’ll remind you on the night.',
+  browseEvents: 'Browse events',
+  channelName: 'Event reminders',
+  notificationBody: 'Doors open at {{time}} at {{venue}}. Tap for your entry code.',
+} as const;
