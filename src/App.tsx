@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/Toast';
+import { usePendingLink } from '@/hooks/usePendingLink';
 import { useStoredState } from '@/hooks/useStoredState';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { AccountProvider } from '@/providers/AccountProvider';
@@ -27,6 +28,7 @@ interface AppProps {
 export function App({ services, children }: Readonly<AppProps>) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isRestored = useStoredState(services);
+  const pendingLink = usePendingLink(services);
   const userId = useSessionStore((state) => state.session?.user.id);
   if (!isRestored || (!areFontsLoaded && !fontError)) return null;
 
@@ -35,7 +37,7 @@ export function App({ services, children }: Readonly<AppProps>) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <AccountProvider key={userId} userId={userId}>
-            <AppNavigation />
+            <AppNavigation {...pendingLink} />
             {userId && <BackgroundTasks />}
             {children}
           </AccountProvider>

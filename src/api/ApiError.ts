@@ -18,18 +18,31 @@ export class ApiError extends Error {
   }
 }
 
-/** Reads a failed response. A proxy's error page has no ErrorBody, and counts as a server fault. */
-export function parseApiError(status: number, responseText: string): ApiError {
+const GATEWAY_STATUSES = [502, 503, 504];
+
+function parseErrorBody(responseText: string): ErrorBody | undefined {
   try {
     const body: ErrorBody = JSON.parse(responseText);
-    if (typeof body.code === 'string') return new ApiError(status, body);
+    return typeof body.code === 'string' ? body : undefined;
   } catch {
-    // Handled below, like JSON of another shape.
+    return undefined;
   }
-  return new ApiError(status, {
-    code: 'INTERNAL_ERROR',
-    message: `status ${status} without an error body`,
-  });
+}
+
+/** Reads a failed response. One without an ErrorBody counts as a server fault. */
+export function parseApiError(status: number, responseText: string): ApiError {
+  return new ApiError(
+    status,
+    parseErrorBody(responseText) ?? {
+      code: 'INTERNAL_ERROR',
+      message: `status ${status} without an error body`,
+    },
+  );
+}
+
+/** Whether a reverse proxy answered in place of a server that it could not reach. */
+export function isGatewayError(status: number, responseText: string): boolean {
+  return GATEWAY_STATUSES.includes(status) && !parseErrorBody(responseText);
 }
 
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {

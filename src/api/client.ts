@@ -5,7 +5,7 @@ import { useConnectivityStore } from '@/stores/connectivity';
 import { recordServerTime } from '@/stores/serverClock';
 import { setSession, updateSession, useSessionStore } from '@/stores/session';
 
-import { ApiError, parseApiError } from './ApiError';
+import { ApiError, isGatewayError, parseApiError } from './ApiError';
 import type { paths } from './schema';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -26,6 +26,13 @@ export function createApiClient(services: AppServices, userId: string | undefine
     const token = getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     const { status, headers, text } = await fetchWithTimeout(services.fetch, request);
+    // Rejecting keeps a late response from running its success handlers for the next account.
+    if (userId && !getToken()) {
+      throw new ApiError(0, {
+        code: 'UNAUTHENTICATED',
+        message: `${request.method} was answered after the sign-out`,
+      });
+    }
 
     recordServerTime(Date.parse(headers.get('Date') ?? ''));
     const renewedToken = headers.get('X-Renewed-Token');
@@ -51,6 +58,7 @@ async function fetchWithTimeout(fetch: AppServices['fetch'], request: Request) {
       signal: controller.signal,
     });
     const text = await response.text();
+    if (isGatewayError(response.status, text)) throw new Error(`gateway status ${response.status}`);
     useConnectivityStore.setState({ isServerReachable: true });
     return { status: response.status, headers: response.headers, text };
   } catch (error) {

@@ -32,8 +32,15 @@ export function useConnectivityMonitor(): void {
 
   useEffect(() => {
     if (isOnline || !hasNetwork || !isForeground) return;
-    // The client records the outcome of each request in the connectivity store.
-    const timer = setInterval(() => api.GET('/healthz').catch(() => {}), PROBE_INTERVAL_MS);
+    // Probes never overlap: an earlier one's timeout would undo a later one's success.
+    let isProbing = false;
+    const timer = setInterval(async () => {
+      if (isProbing) return;
+      isProbing = true;
+      // The client records the outcome of each request in the connectivity store.
+      await api.GET('/healthz').catch(() => {});
+      isProbing = false;
+    }, PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [api, isOnline, hasNetwork, isForeground]);
 }

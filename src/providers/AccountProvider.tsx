@@ -8,6 +8,8 @@ import { createApiClient } from '@/api/client';
 import { createPersistOptions, createQueryClient } from '@/api/queryCache';
 import { useConnectivityMonitor } from '@/hooks/useConnectivityMonitor';
 import { useServices } from '@/services/ServicesContext';
+import { useSessionStore } from '@/stores/session';
+import { useToastStore } from '@/stores/toast';
 
 interface AccountProviderProps {
   userId: string | undefined;
@@ -29,7 +31,17 @@ export function AccountProvider({ userId, children }: Readonly<AccountProviderPr
   useEffect(() => {
     services.crashReporter.setUserId(userId);
     eraseOtherAccounts(userId).catch(services.crashReporter.reportError);
+    if (!userId) services.reminderScheduler.cancelAll().catch(services.crashReporter.reportError);
   }, [services, userId]);
+
+  // Synchronous with the sign-out, so that a toast which confirms the sign-out is kept.
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ session }) => {
+        if (session?.user.id !== userId) useToastStore.setState({ toast: null });
+      }),
+    [userId],
+  );
 
   return (
     <AccountContext value={resources}>
