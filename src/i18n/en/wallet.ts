@@ -2,6 +2,7 @@ export const wallet = {
   balance: 'Balance',
   balanceOffline: 'Your balance shows when you’re back online.',
   balanceLoadFailed: 'We couldn’t load your balance.',
+  balanceOutdated: 'We couldn’t update your balance. Pull down to try again.',
   reloadBalance: 'Reload balance',
   topUp: 'Top up',
   topUpOffline: 'Topping up and paying need a connection.',

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Reward, Wallet } from '@/api/schema';
+import { Button } from '@/components/ui/Button';
+import { IconCircle } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { YStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatCount } from '@/utils/money';
+import { formatCoins } from '@/utils/walletTransaction';
+
+import { rewardIcons } from './rewardIcons';
+
+interface RewardRowProps {
+  reward: Reward;
+  wallet: Wallet | undefined;
+  onRedeem: (reward: Reward) => void;
+}
+
+export function RewardRow({ reward, wallet, onRedeem }: Readonly<RewardRowProps>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { title, icon, coinCost } = reward;
+  const action =
+    wallet && wallet.coinBalance < coinCost ? (
+      <YStack minWidth={86} gap="$xs">
+        <Text variant="caption" color="muted" textAlign="right">
+          {t('bonus.rewards.missingCoins', {
+            formattedCount: formatCount(coinCost - wallet.coinBalance),
+          })}
+        </Text>
+        <ProgressBar
+          label={t('bonus.rewards.progress', { title })}
+          fraction={wallet.coinBalance / coinCost}
+          color="coin"
+        />
+      </YStack>
+    ) : (
+      <Button
+        label={t('bonus.rewards.redeem')}
+        accessibleLabel={t('bonus.rewards.redeemReward', { title })}
+        variant="secondary"
+        size="small"
+        isDisabled={!isOnline || !wallet || wallet.shortfallCents > 0}
+        onPress={() => onRedeem(reward)}
+      />
+    );
+  return (
+    <YStack paddingVertical="$xs">
+      <ListRow
+        leading={<IconCircle name={rewardIcons[icon]} size={44} color="coin" fill="coinTonal" />}
+        title={title}
+        subtitle={formatCoins(t, coinCost)}
+        subtitleColor="coin"
+        trailing={action}
+      />
+    </YStack>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+
+import { BrandGradient } from '@/components/ui/Brand';
+import { Card } from '@/components/ui/Card';
+import { IconCircle, type IconName } from '@/components/ui/Icon';
+import { Perforation } from '@/components/ui/Perforation';
+import { Theme, XStack, YStack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+interface CodeCardProps {
+  icon: IconName;
+  overline: string;
+  title: string;
+  children: ReactNode;
+}
+
+/** A ticket with a violet stub, and a body that is white in both themes for a QR code. */
+export function CodeCard({ icon, overline, title, children }: Readonly<CodeCardProps>) {
+  return (
+    <Card padding={0}>
+      <Theme name="dark">
+        <XStack alignItems="center" gap="$md" padding="$lg">
+          <BrandGradient />
+          <IconCircle name={icon} size={52} color="coin" fill="scrim" />
+          <YStack accessible flex={1}>
+            <Text variant="overline">{overline}</Text>
+            <Text variant="screenTitle">{title}</Text>
+          </YStack>
+        </XStack>
+      </Theme>
+      <Perforation color="qrBackground" />
+      <Theme name="light">
+        <YStack alignItems="center" padding="$lg" backgroundColor="$qrBackground">
+          {children}
+        </YStack>
+      </Theme>
+    </Card>
+  );
+}
