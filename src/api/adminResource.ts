@@ -3,7 +3,16 @@ import type { GetPath } from './operations';
 import { readData } from './readData';
 
 export type EntityName =
-  | 'venue' | 'event' | 'ticketType' | 'slot' | 'dj' | 'post' | 'faqEntry' | 'vipArea' | 'reward' | 'round';
+  | 'venue'
+  | 'event'
+  | 'ticketType'
+  | 'slot'
+  | 'dj'
+  | 'post'
+  | 'faqEntry'
+  | 'vipArea'
+  | 'reward'
+  | 'round';
 
 /** The operations on one kind of entity that an admin edits. */
 export interface AdminResource<Entity, Input> {

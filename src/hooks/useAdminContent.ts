@@ -12,7 +12,11 @@ import { useApiQuery, usePagedQuery } from './useApiQuery';
 import { useVenues } from './useVenues';
 
 export const useAdminEvents = (period: EventPeriod, search = '') =>
-  usePagedQuery('/admin/events', { query: { period, search: search || undefined } }, { keepsPreviousData: search !== '' });
+  usePagedQuery(
+    '/admin/events',
+    { query: { period, search: search || undefined } },
+    { keepsPreviousData: search !== '' },
+  );
 
 export const useAdminEvent = (id: string) => useApiQuery('/admin/events/{id}', { path: { id } });
 
@@ -32,7 +36,10 @@ export const useClubTimeZone = (): string => useVenues().data?.[0]?.timeZone ?? 
  * editor that is opened right afterwards starts from the new version.
  */
 export function useResourceMutation<Data, Variables = void>(
-  { sourcePath, dependentPaths }: Pick<AdminResource<unknown, unknown>, 'sourcePath' | 'dependentPaths'>,
+  {
+    sourcePath,
+    dependentPaths,
+  }: Pick<AdminResource<unknown, unknown>, 'sourcePath' | 'dependentPaths'>,
   send: (api: ApiClient, variables: Variables) => Promise<{ data?: Data }>,
 ) {
   const queryClient = useQueryClient();
@@ -46,7 +53,16 @@ export function useResourceMutation<Data, Variables = void>(
 export function useSetEventPublished(adminEvent: AdminEvent) {
   const { event, dressCode, description } = adminEvent;
   const { venueId, title, flyer, doorsAt, startsAt, endsAt } = event;
-  const input = { venueId, title, flyerId: flyer?.id, doorsAt, startsAt, endsAt, dressCode, description };
+  const input = {
+    venueId,
+    title,
+    flyerId: flyer?.id,
+    doorsAt,
+    startsAt,
+    endsAt,
+    dressCode,
+    description,
+  };
   return useResourceMutation(eventResource, (api, isPublished: boolean) =>
     eventResource.updateEntity(api, adminEvent, { ...input, isPublished }),
   );

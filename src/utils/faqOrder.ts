@@ -1,5 +1,7 @@
 import type { FaqEntry } from '@/api/schema';
 
+import { listCategories } from './faq';
+
 export interface FaqGroup {
   /** The category's name. */
   id: string;
@@ -10,7 +12,7 @@ export type MoveOffset = -1 | 1;
 
 /** Groups the entries by category, in the order of each category's first entry. */
 export function groupByCategory(entries: readonly FaqEntry[]): FaqGroup[] {
-  return [...new Set(entries.map(({ category }) => category))].map((id) => ({
+  return listCategories(entries).map((id) => ({
     id,
     entries: entries.filter(({ category }) => category === id),
   }));

@@ -30,7 +30,11 @@ export function findNextSaturday(nowMs: number, timeZone: string): string {
  * Like fromWallClock, but returns `savedInstant` while the field still shows it. A conversion would
  * drop its seconds, and could select the other occurrence of the hour that repeats in autumn.
  */
-export function resolveWallClock(wallClock: string, timeZone: string, savedInstant?: string): string {
+export function resolveWallClock(
+  wallClock: string,
+  timeZone: string,
+  savedInstant?: string,
+): string {
   return savedInstant && toWallClock(savedInstant, timeZone) === wallClock
     ? savedInstant
     : fromWallClock(wallClock, timeZone);
@@ -63,7 +67,9 @@ export function resolveNight(
 
 /** Like resolveNight for typed text. Returns undefined while a part of it is malformed. */
 export function parseNight(times: NightTimes, timeZone: string): NightInstants | undefined {
-  const [doorsTime, startTime, endTime] = [times.doorsTime, times.startTime, times.endTime].map(parseClockTime);
+  const [doorsTime, startTime, endTime] = [times.doorsTime, times.startTime, times.endTime].map(
+    parseClockTime,
+  );
   return times.date && doorsTime && startTime && endTime
     ? resolveNight({ date: times.date, doorsTime, startTime, endTime }, timeZone)
     : undefined;

@@ -1,6 +1,7 @@
 /** The zones that the picker lists, since Hermes has no Intl.supportedValuesOf. Any other can be typed. */
 const CITIES_BY_REGION = {
-  Europe: 'Amsterdam Athens Belgrade Berlin Bratislava Brussels Bucharest Budapest Copenhagen Dublin Helsinki Istanbul Lisbon Ljubljana London Luxembourg Madrid Malta Oslo Paris Prague Riga Rome Sofia Stockholm Tallinn Vienna Vilnius Warsaw Zagreb Zurich',
+  Europe:
+    'Amsterdam Athens Belgrade Berlin Bratislava Brussels Bucharest Budapest Copenhagen Dublin Helsinki Istanbul Lisbon Ljubljana London Luxembourg Madrid Malta Oslo Paris Prague Riga Rome Sofia Stockholm Tallinn Vienna Vilnius Warsaw Zagreb Zurich',
   Atlantic: 'Canary Madeira Reykjavik',
   America: 'Chicago Los_Angeles Mexico_City New_York Sao_Paulo Toronto',
   Asia: 'Bangkok Dubai Nicosia Seoul Singapore Tbilisi Tokyo',
@@ -29,7 +30,9 @@ function resolveTimeZone(name: string): string | undefined {
 /** Returns the listed zones that contain `search`, or else the IANA zone that it names in full. */
 export function searchTimeZones(search: string): string[] {
   const name = search.trim().replace(/ /g, '_');
-  const matches = LISTED_TIME_ZONES.filter((zone) => zone.toLowerCase().includes(name.toLowerCase()));
+  const matches = LISTED_TIME_ZONES.filter((zone) =>
+    zone.toLowerCase().includes(name.toLowerCase()),
+  );
   if (matches.length > 0) return matches;
   const typedZone = resolveTimeZone(name);
   return typedZone ? [typedZone] : [];

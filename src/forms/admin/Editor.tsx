@@ -25,7 +25,14 @@ interface EditorProps {
 }
 
 /** The scaffold of every admin editor. Its children are the entity's fields. */
-export function Editor({ editor, saveLabel, isReadOnly, isDeletable = true, extraAction, children }: Readonly<EditorProps>) {
+export function Editor({
+  editor,
+  saveLabel,
+  isReadOnly,
+  isDeletable = true,
+  extraAction,
+  children,
+}: Readonly<EditorProps>) {
   const { t } = useTranslation();
   const { entityName, isNew, guard, conflict } = editor;
   const deletion = isDeletable && editor.deletion;
@@ -85,7 +92,12 @@ function SaveButton({ editor, label }: Readonly<{ editor: EditorState; label: st
       {hasUploadFailed && <Notice tone="warning" text={t('adminContent.image.failed')} />}
       {pendingImage && editor.isSaving && <Notice text={t('adminContent.image.waiting')} />}
       <OfflineNotice />
-      <Button label={label} isLoading={editor.isSaving} isDisabled={!isOnline || hasUploadFailed} onPress={editor.saveEntity} />
+      <Button
+        label={label}
+        isLoading={editor.isSaving}
+        isDisabled={!isOnline || hasUploadFailed}
+        onPress={editor.saveEntity}
+      />
     </>
   );
 }

@@ -6,7 +6,8 @@ import { parseClockTime } from '@/utils/schedule';
 
 export const COIN_RANGE = { minimum: 1, maximum: 1_000_000 };
 
-export const createChoiceRule = (t: TFunction) => string().required(t('adminContent.validation.choose'));
+export const createChoiceRule = (t: TFunction) =>
+  string().required(t('adminContent.validation.choose'));
 
 export const createImageRule = () => mixed<Image>().nullable().defined();
 

@@ -32,7 +32,12 @@ interface EditorOptions<Entity, Input, Values, Schema extends AnyObjectSchema> {
 export type EditorState = Omit<ReturnType<typeof useEditor>, 'form' | 'getFieldProps' | 'saveWith'>;
 
 /** Owns an editor's form, image upload, save, conflict, deletion and unsaved-changes guard. */
-export function useEditor<Entity, Input, Values extends FieldValues, Schema extends AnyObjectSchema>({
+export function useEditor<
+  Entity,
+  Input,
+  Values extends FieldValues,
+  Schema extends AnyObjectSchema,
+>({
   resource,
   entity: initialEntity,
   schema,
@@ -69,7 +74,10 @@ export function useEditor<Entity, Input, Values extends FieldValues, Schema exte
           { entity: baseEntity, input: { ...createInput(output, baseEntity), ...overrides } },
           {
             onSuccess: (savedEntity) =>
-              closeEditor(t('adminContent.saved'), !baseEntity && onCreated ? () => onCreated(savedEntity) : undefined),
+              closeEditor(
+                t('adminContent.saved'),
+                !baseEntity && onCreated ? () => onCreated(savedEntity) : undefined,
+              ),
           },
         ),
       )();
@@ -113,7 +121,8 @@ export function useEditor<Entity, Input, Values extends FieldValues, Schema exte
           isLoading: deletion.isPending,
           error: deletion.error,
           onClose: deletion.reset,
-          onConfirm: () => deletion.mutate(entity, { onSuccess: () => closeEditor(t('adminContent.deleted')) }),
+          onConfirm: () =>
+            deletion.mutate(entity, { onSuccess: () => closeEditor(t('adminContent.deleted')) }),
         }
       : undefined,
     getFieldProps: (name: FieldPath<Values> & FieldName) => ({

@@ -67,7 +67,9 @@ export function useEventEditor(
         flyer: event?.flyer ?? null,
         title: event?.title ?? '',
         venueId: event?.venueId ?? venues[0]?.id ?? '',
-        date: event ? getDatePart(toWallClock(event.doorsAt, timeZone)) : findNextSaturday(nowMs, timeZone),
+        date: event
+          ? getDatePart(toWallClock(event.doorsAt, timeZone))
+          : findNextSaturday(nowMs, timeZone),
         doorsTime: event ? formatTime(event.doorsAt, timeZone) : '22:30',
         startTime: event ? formatTime(event.startsAt, timeZone) : '23:00',
         endTime: event ? formatTime(event.endsAt, timeZone) : '06:00',

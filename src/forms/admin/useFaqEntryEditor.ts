@@ -12,8 +12,16 @@ export function useFaqEntryEditor(entity: FaqEntry | undefined) {
   return useEditor({
     resource: faqEntryResource,
     entity,
-    schema: object({ category: createRequiredTextRule(t), question: createRequiredTextRule(t), answer: createRequiredTextRule(t) }),
-    createValues: (entry) => ({ category: entry?.category ?? '', question: entry?.question ?? '', answer: entry?.answer ?? '' }),
+    schema: object({
+      category: createRequiredTextRule(t),
+      question: createRequiredTextRule(t),
+      answer: createRequiredTextRule(t),
+    }),
+    createValues: (entry) => ({
+      category: entry?.category ?? '',
+      question: entry?.question ?? '',
+      answer: entry?.answer ?? '',
+    }),
     createInput: (output) => output,
   });
 }

@@ -38,7 +38,9 @@ export function usePostEditor(entity: Post | undefined, timeZone: string) {
         title,
         body,
         eventId: eventId || undefined,
-        publishedAt: publishedAt ? resolveWallClock(publishedAt, timeZone, post?.publishedAt) : immediateInstant,
+        publishedAt: publishedAt
+          ? resolveWallClock(publishedAt, timeZone, post?.publishedAt)
+          : immediateInstant,
       };
     },
   });

@@ -23,9 +23,20 @@ export function useRoundEditor(entity: AdminCodeRound | undefined, timeZone: str
       prizeCoins: createIntegerRule(t, COIN_RANGE),
       startsAt: createChoiceRule(t),
       endsAt: createChoiceRule(t)
-        .test('isAfterStart', t('adminContent.validation.endAfterStart'), (end, { parent }) => end > parent.startsAt)
-        .test('isInFuture', t('adminContent.round.endInFuture'), (end) => entity !== undefined || end > toWallClock(nowMs, timeZone)),
-      secretCode: createOptionalTextRule().matches(/^(\d{4})?$/, t('adminContent.round.invalidCode')),
+        .test(
+          'isAfterStart',
+          t('adminContent.validation.endAfterStart'),
+          (end, { parent }) => end > parent.startsAt,
+        )
+        .test(
+          'isInFuture',
+          t('adminContent.round.endInFuture'),
+          (end) => entity !== undefined || end > toWallClock(nowMs, timeZone),
+        ),
+      secretCode: createOptionalTextRule().matches(
+        /^(\d{4})?$/,
+        t('adminContent.round.invalidCode'),
+      ),
     }),
     createValues: (round) => ({
       prizeCoins: String(round?.prizeCoins ?? ''),

@@ -24,7 +24,8 @@ export function useSlotEditor(entity: Slot | undefined, adminEvent: AdminEvent) 
   const { t } = useTranslation();
   const { id, doorsAt, endsAt, timeZone } = adminEvent.event;
   // An event is shorter than a day, so a time of day identifies one moment of it.
-  const placeInEvent = (clockTime: string) => findNextWallClock(toWallClock(doorsAt, timeZone), clockTime);
+  const placeInEvent = (clockTime: string) =>
+    findNextWallClock(toWallClock(doorsAt, timeZone), clockTime);
   const timeRule = createClockTimeRule(t).test(
     'isInsideEvent',
     t('adminContent.slot.outsideEvent', { range: formatTimeRange(doorsAt, endsAt, timeZone) }),
@@ -40,7 +41,8 @@ export function useSlotEditor(entity: Slot | undefined, adminEvent: AdminEvent) 
       endTime: timeRule.test(
         'isAfterStart',
         t('adminContent.validation.endAfterStart'),
-        (time, { parent }) => !time || !parent.startTime || placeInEvent(time) > placeInEvent(parent.startTime),
+        (time, { parent }) =>
+          !time || !parent.startTime || placeInEvent(time) > placeInEvent(parent.startTime),
       ),
     }),
     createValues(slot) {

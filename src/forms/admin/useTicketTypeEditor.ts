@@ -27,10 +27,18 @@ export function useTicketTypeEditor(entity: AdminTicketType | undefined, event: 
       maxPerOrder: createIntegerRule(t, { minimum: 1, maximum: MAXIMUM_PER_ORDER }),
       saleStartsAt: string()
         .defined()
-        .test('isBeforeEventEnd', t('adminContent.ticketType.startAfterEvent'), (start) => start < formatInstant(event.endsAt)),
+        .test(
+          'isBeforeEventEnd',
+          t('adminContent.ticketType.startAfterEvent'),
+          (start) => start < formatInstant(event.endsAt),
+        ),
       saleEndsAt: string()
         .defined()
-        .test('isAfterStart', t('adminContent.validation.endAfterStart'), (end, { parent }) => !end || end > parent.saleStartsAt),
+        .test(
+          'isAfterStart',
+          t('adminContent.validation.endAfterStart'),
+          (end, { parent }) => !end || end > parent.saleStartsAt,
+        ),
     }),
     createValues: (ticketType) => ({
       name: ticketType?.name ?? '',

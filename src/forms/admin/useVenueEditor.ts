@@ -21,7 +21,10 @@ export function useVenueEditor(entity: Venue | undefined) {
       timeZone: createChoiceRule(t),
       hours: createOptionalTextRule(),
       houseRules: createOptionalTextRule(),
-      phone: createOptionalTextRule().matches(/^[0-9+()/. -]*$/, t('adminContent.venue.invalidPhone')),
+      phone: createOptionalTextRule().matches(
+        /^[0-9+()/. -]*$/,
+        t('adminContent.venue.invalidPhone'),
+      ),
       email: lazy((text: string) => (text.trim() ? createEmailRule(t) : createOptionalTextRule())),
     }),
     createValues: (venue) => ({

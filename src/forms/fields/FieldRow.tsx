@@ -11,7 +11,9 @@ export function FieldRow({ children }: Readonly<{ children: ReactNode }>) {
   return (
     <XStack flexWrap="wrap" gap="$md">
       {Children.map(children, (field) => (
-        <YStack flexGrow={1} flexBasis={MINIMUM_COLUMN_WIDTH * fontScale}>{field}</YStack>
+        <YStack flexGrow={1} flexBasis={MINIMUM_COLUMN_WIDTH * fontScale}>
+          {field}
+        </YStack>
       ))}
     </XStack>
   );

@@ -7,9 +7,14 @@ import type { ControlProps } from './FormTextField';
 
 /** A typed time of day. Number pads have no colon, so "2330" becomes "23:30" on blur. */
 export function FormClockTimeField<Values extends FieldValues, Output>({
-  control, name, label,
+  control,
+  name,
+  label,
 }: Readonly<ControlProps<Values, Output> & { label: string }>) {
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
   return (
     <TextField
       ref={ref}

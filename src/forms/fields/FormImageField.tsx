@@ -27,7 +27,12 @@ interface FormImageFieldProps extends Pick<FieldProps, 'label' | 'hint'> {
 
 /** Its value is a stored image or null. A picked image becomes the value once it has uploaded. */
 export function FormImageField<Values extends FieldValues, Output>({
-  control, name, label, hint, upload, aspectRatio,
+  control,
+  name,
+  label,
+  hint,
+  upload,
+  aspectRatio,
 }: Readonly<ControlProps<Values, Output> & FormImageFieldProps>) {
   const { t } = useTranslation();
   const { imageService, crashReporter } = useServices();
@@ -52,30 +57,74 @@ export function FormImageField<Values extends FieldValues, Output>({
   const removeImage = () => (pendingImage ? upload.cancelUpload() : field.onChange(null));
 
   return (
-    <Field isOptional label={label} error={pickState === 'failed' ? t('adminContent.image.unreadable') : undefined}>
+    <Field
+      isOptional
+      label={label}
+      error={pickState === 'failed' ? t('adminContent.image.unreadable') : undefined}
+    >
       <Card flexDirection="row" alignItems="center" gap="$lg" padding="$md">
-        <Artwork image={field.value ?? undefined} width={PREVIEW_HEIGHT * aspectRatio} height={PREVIEW_HEIGHT} borderRadius="$thumbnail">
-          {pendingImage && <Image accessibilityIgnoresInvertColors alt="" source={pendingImage.uri} style={StyleSheet.absoluteFill} />}
+        <Artwork
+          image={field.value ?? undefined}
+          width={PREVIEW_HEIGHT * aspectRatio}
+          height={PREVIEW_HEIGHT}
+          borderRadius="$thumbnail"
+        >
+          {pendingImage && (
+            <Image
+              accessibilityIgnoresInvertColors
+              alt=""
+              source={pendingImage.uri}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </Artwork>
         <YStack flex={1} gap="$sm">
-          {hint && !pendingImage ? <Text variant="caption" color="muted">{hint}</Text> : null}
+          {hint && !pendingImage ? (
+            <Text variant="caption" color="muted">
+              {hint}
+            </Text>
+          ) : null}
           {pendingImage && !pendingImage.error && (
             <>
               <Text variant="caption" color="muted" isTabular>
-                {t('adminContent.image.uploading', { percent: Math.round(pendingImage.fraction * 100) })}
+                {t('adminContent.image.uploading', {
+                  percent: Math.round(pendingImage.fraction * 100),
+                })}
               </Text>
-              <ProgressBar label={t('adminContent.image.progress')} fraction={pendingImage.fraction} />
+              <ProgressBar
+                label={t('adminContent.image.progress')}
+                fraction={pendingImage.fraction}
+              />
             </>
           )}
           <ErrorNotice error={pendingImage?.error} />
           <XStack flexWrap="wrap" gap="$sm">
             {pendingImage?.error ? (
-              <Button label={t('adminContent.image.retry')} variant="secondary" size="small" onPress={() => upload.startUpload(pendingImage.uri, field.onChange)} />
+              <Button
+                label={t('adminContent.image.retry')}
+                variant="secondary"
+                size="small"
+                onPress={() => upload.startUpload(pendingImage.uri, field.onChange)}
+              />
             ) : null}
             {!pendingImage && (
-              <Button label={t(`adminContent.image.${hasImage ? 'replace' : 'choose'}`)} variant="secondary" size="small" icon={hasImage ? undefined : 'add-photo-alternate'} isLoading={pickState === 'picking'} onPress={pickImage} />
+              <Button
+                label={t(`adminContent.image.${hasImage ? 'replace' : 'choose'}`)}
+                variant="secondary"
+                size="small"
+                icon={hasImage ? undefined : 'add-photo-alternate'}
+                isLoading={pickState === 'picking'}
+                onPress={pickImage}
+              />
             )}
-            {hasImage && <Button label={t('adminContent.image.remove')} variant="secondary" size="small" onPress={removeImage} />}
+            {hasImage && (
+              <Button
+                label={t('adminContent.image.remove')}
+                variant="secondary"
+                size="small"
+                onPress={removeImage}
+              />
+            )}
           </XStack>
         </YStack>
       </Card>

@@ -13,7 +13,9 @@ import { formatZoneCity, searchTimeZones } from '@/utils/timeZones';
 import type { ControlProps } from './FormTextField';
 
 export function FormTimeZoneField<Values extends FieldValues, Output>({
-  control, name, ...props
+  control,
+  name,
+  ...props
 }: Readonly<ControlProps<Values, Output> & FieldProps>) {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
@@ -25,7 +27,13 @@ export function FormTimeZoneField<Values extends FieldValues, Output>({
 
   return (
     <>
-      <PickerField {...props} icon="public" valueText={field.value} error={fieldState.error?.message} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...props}
+        icon="public"
+        valueText={field.value}
+        error={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={props.label} onClose={() => setIsOpen(false)}>
           <TimeZoneList value={field.value} onSelect={selectZone} />
@@ -35,19 +43,33 @@ export function FormTimeZoneField<Values extends FieldValues, Output>({
   );
 }
 
-function TimeZoneList({ value, onSelect }: Readonly<{ value: string; onSelect: (timeZone: string) => void }>) {
+function TimeZoneList({
+  value,
+  onSelect,
+}: Readonly<{ value: string; onSelect: (timeZone: string) => void }>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const timeZones = searchTimeZones(search);
   return (
     <>
-      <SearchField label={t('adminContent.venue.searchZones')} value={search} onChange={setSearch} />
+      <SearchField
+        label={t('adminContent.venue.searchZones')}
+        value={search}
+        onChange={setSearch}
+      />
       {timeZones.length === 0 ? (
         <Notice tone="error" text={t('adminContent.venue.unknownZone')} />
       ) : (
         <ListGroup>
           {timeZones.map((timeZone) => (
-            <ListRow key={timeZone} leading={<RadioMark isChecked={timeZone === value} />} title={formatZoneCity(timeZone)} value={timeZone} hasChevron={false} onPress={() => onSelect(timeZone)} />
+            <ListRow
+              key={timeZone}
+              leading={<RadioMark isChecked={timeZone === value} />}
+              title={formatZoneCity(timeZone)}
+              value={timeZone}
+              hasChevron={false}
+              onPress={() => onSelect(timeZone)}
+            />
           ))}
         </ListGroup>
       )}
