@@ -1,0 +1,22 @@
+import { createClub } from '../support/club';
+import { expect, test } from '../support/fixtures';
+import { chargePayCode } from '../support/staffScans';
+
+test('without the WebSocket, a charge shows its receipt and a code that pays again', async ({
+  server,
+  openPhone,
+}) => {
+  const { admin, venue } = await createClub(server);
+  const phone = await openPhone(await server.createAccount('guest', { balanceCents: 3000 }));
+  await phone.page.routeWebSocket('**/ws', (socket) => socket.close());
+  await phone.start();
+  await phone.tap('Wallet', 'tab');
+
+  await chargePayCode(admin, phone, venue.id, 1250);
+  await phone.expectText('Paid €12.50');
+  await chargePayCode(admin, phone, venue.id, 400);
+
+  await phone.expectText('Paid €4.00');
+  await phone.expectText('€13.50');
+  await expect(phone.findControl(/^Nightjar Club, −€4.00, \+4 coins/)).toBeVisible();
+});
