@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Reward, Wallet } from '@/api/schema';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { YStack } from '@/components/ui/Stack';
+import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatCount } from '@/utils/money';
@@ -19,6 +18,7 @@ interface RewardRowProps {
   onRedeem: (reward: Reward) => void;
 }
 
+/** Unlike a ListRow it never truncates the title, since a reward has no detail screen. */
 export function RewardRow({ reward, wallet, onRedeem }: Readonly<RewardRowProps>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -48,14 +48,15 @@ export function RewardRow({ reward, wallet, onRedeem }: Readonly<RewardRowProps>
       />
     );
   return (
-    <YStack paddingVertical="$xs">
-      <ListRow
-        leading={<IconCircle name={rewardIcons[icon]} size={44} color="coin" fill="coinTonal" />}
-        title={title}
-        subtitle={formatCoins(t, coinCost)}
-        subtitleColor="coin"
-        trailing={action}
-      />
-    </YStack>
+    <XStack alignItems="center" gap="$md" paddingVertical="$lg">
+      <IconCircle name={rewardIcons[icon]} size={44} color="coin" fill="coinTonal" />
+      <YStack accessible flex={1}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="caption" color="coin">
+          {formatCoins(t, coinCost)}
+        </Text>
+      </YStack>
+      {action}
+    </XStack>
   );
 }

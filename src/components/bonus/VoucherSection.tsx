@@ -10,10 +10,11 @@ import { VoucherRow } from './VoucherRow';
 
 const PREVIEW_COUNT = 3;
 
-/** The first few of `vouchers`, and the link to the whole list. */
+/** The first few of `vouchers`, and the link to the whole list. It renders nothing without one. */
 export function VoucherSection({ vouchers }: Readonly<{ vouchers: readonly Voucher[] }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (vouchers.length === 0) return null;
   return (
     <Section
       title={t('bonus.vouchers.title')}

@@ -23,6 +23,8 @@ export function GameCard({ game }: Readonly<{ game: CodeGame | undefined }>) {
 
   function describeGame(): [headline: string, details: string] {
     if (!game) return [t('bonus.game.generalHeadline'), t('bonus.game.generalDetails')];
+    if (status === 'staff')
+      return [t('bonus.game.outcomes.staff.title'), t('bonus.game.generalDetails')];
     if (status !== 'playable') {
       return [t(`bonus.game.outcomes.${status}.title`), describeNextRound(t, game)];
     }

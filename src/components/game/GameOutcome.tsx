@@ -35,7 +35,7 @@ export function GameOutcome({ game, status, onOpenRewards }: Readonly<GameOutcom
   return (
     <>
       <Theme name="dark">
-        <Card alignItems="center" gap="$lg" padding="$xl" paddingTop="$xxl">
+        <Card flexGrow={1} alignItems="center" justifyContent="center" gap="$lg" padding="$xl">
           <StageBackdrop />
           <IconCircle name={iconsByStatus[status]} size={72} color="coin" fill="scrim" />
           <YStack gap="$sm">
@@ -48,13 +48,8 @@ export function GameOutcome({ game, status, onOpenRewards }: Readonly<GameOutcom
         </Card>
       </Theme>
       {guesses.length > 0 && <GuessHistory title={t('bonus.game.guesses')} guesses={guesses} />}
-      <YStack flexGrow={1} justifyContent="flex-end">
-        <Button
-          label={t('bonus.vouchers.seeRewards')}
-          variant="secondary"
-          onPress={onOpenRewards}
-        />
-      </YStack>
+
+      <Button label={t('bonus.vouchers.seeRewards')} variant="secondary" onPress={onOpenRewards} />
     </>
   );
 }

@@ -27,7 +27,7 @@ export function BlockedWalletCard({ wallet }: Readonly<{ wallet: Wallet | undefi
       </Text>
       <Button
         label={t('wallet.blocked.contact')}
-        variant="secondary"
+        variant="onFill"
         size="small"
         onPress={() => navigation.navigate('ClubInfo')}
       />

@@ -7,6 +7,9 @@ import { Perforation } from '@/components/ui/Perforation';
 import { Theme, XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
+/** A longer title gets smaller type, so that the code stays on a small screen. */
+const LONG_TITLE_LENGTH = 24;
+
 interface CodeCardProps {
   icon: IconName;
   overline: string;
@@ -24,7 +27,9 @@ export function CodeCard({ icon, overline, title, children }: Readonly<CodeCardP
           <IconCircle name={icon} size={52} color="coin" fill="scrim" />
           <YStack accessible flex={1}>
             <Text variant="overline">{overline}</Text>
-            <Text variant="screenTitle">{title}</Text>
+            <Text variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'screenTitle'}>
+              {title}
+            </Text>
           </YStack>
         </XStack>
       </Theme>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated } from 'react-native';
 
 import type { WalletTransaction } from '@/api/schema';
+import { CoinIcon } from '@/components/ui/Brand';
 import { IconCircle } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { XStack, YStack } from '@/components/ui/Stack';
@@ -41,12 +42,13 @@ export function Receipt({ transaction, onDismiss }: Readonly<ReceiptProps>) {
       >
         <IconCircle name="check" size={44} color="onFill" fill="success" />
         <YStack accessible flex={1}>
-          <XStack alignItems="baseline" columnGap="$sm" flexWrap="wrap">
+          <XStack alignItems="center" columnGap="$sm" flexWrap="wrap">
             <Text variant="heading">{title}</Text>
             {coinsDelta !== 0 && (
-              <Text variant="captionStrong" color="coin">
-                {formatSignedCoins(t, coinsDelta)}
-              </Text>
+              <XStack alignItems="center" gap="$xs">
+                <CoinIcon size={14} />
+                <Text variant="captionStrong">{formatSignedCoins(t, coinsDelta)}</Text>
+              </XStack>
             )}
           </XStack>
           <Text variant="caption">

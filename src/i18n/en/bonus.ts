@@ -7,7 +7,7 @@ export const bonus = {
   rewards: {
     title: 'Rewards',
     emptyTitle: 'No rewards right now',
-    emptyMessage: 'Your coins stay yours until the club adds some.',
+    emptyMessage: 'Keep collecting. Your coins don’t expire.',
     redeem: 'Redeem',
     redeemReward: 'Redeem {{title}}',
     missingCoins: '{{formattedCount}} to go',
@@ -72,7 +72,10 @@ export const bonus = {
       },
       cracked: { title: 'Someone was faster', message: 'Another guest cracked this code first.' },
       ended: { title: 'This round has closed', message: 'Time ran out, and nobody cracked it.' },
-      noRound: { title: 'No round right now', message: 'The club hasn’t set a code yet.' },
+      noRound: {
+        title: 'No round right now',
+        message: 'You can play as soon as the club opens one.',
+      },
       staff: { title: 'Staff can’t play', message: 'The game and its prize are for guests.' },
     },
     rules: {

@@ -11,7 +11,7 @@ export const wallet = {
   today: 'Today, {{time}}',
   yesterday: 'Yesterday, {{time}}',
   codeLoading: 'Loading your code',
-  codeLoadFailed: 'No code yet',
+  codeLoadFailed: 'Your code didn’t load',
   payCode: {
     title: 'Pay code',
     hint: 'Show it at the bar.',
@@ -19,14 +19,14 @@ export const wallet = {
     venueSeparator: ' or ',
     enlarge: 'Show pay code full screen',
     offline: 'Your pay code needs a connection',
-    singleUse: 'Show it at the bar to pay or to top up. Each code works once.',
+    singleUse: 'Show it at the bar to pay or to top up.\nEach code works once.',
   },
   receipt: {
     payment: 'Paid {{amount}}',
     topup: 'Topped up {{amount}}',
     payout: 'Paid out {{amount}}',
     reversal: 'Reversed {{amount}}',
-    details: '{{venueName}} · {{balance}} in your wallet',
+    details: '{{venueName}} · Balance {{balance}}',
     dismiss: 'Dismiss receipt',
   },
   blocked: {

@@ -32,7 +32,7 @@ export function BonusScreen() {
         <CoinBalance query={walletQuery} />
         <BlockedWalletCard wallet={walletQuery.data} />
         <GameCard game={gameQuery.data} />
-        {unusedVouchers.length > 0 && <VoucherSection vouchers={unusedVouchers} />}
+        <VoucherSection vouchers={unusedVouchers} />
         <Section title={t('bonus.rewards.title')}>
           <QueryState query={rewardsQuery} skeleton={<SkeletonList count={4} height={64} />}>
             {(rewards) => <RewardList rewards={rewards} wallet={walletQuery.data} />}
