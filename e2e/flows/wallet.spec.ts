@@ -1,5 +1,6 @@
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
+import { measureQrMargin } from '../support/qrMargin';
 import { chargePayCode } from '../support/staffScans';
 
 test('without the WebSocket, a charge shows its receipt and a code that pays again', async ({
@@ -19,4 +20,15 @@ test('without the WebSocket, a charge shows its receipt and a code that pays aga
   await phone.expectText('Paid €4.00');
   await phone.expectText('€13.50');
   await expect(phone.findControl(/^Nightjar Club, −€4.00, \+4 coins/)).toBeVisible();
+});
+
+test('the pay code has a white margin of 4 modules in the dark theme', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(await server.createAccount('guest'), { deviceScaleFactor: 3 });
+
+  await phone.tap('Wallet', 'tab');
+
+  expect(measureQrMargin(await phone.captureQrCode('Pay code'))).toBeGreaterThanOrEqual(4);
 });

@@ -15,6 +15,7 @@ export function CoinPill() {
   const { data: wallet } = useWallet();
   return (
     <Touchable
+      role="button"
       label={
         wallet ? t('bonus.open', { coins: formatCoins(t, wallet.coinBalance) }) : t('bonus.title')
       }

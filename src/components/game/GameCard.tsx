@@ -36,6 +36,7 @@ export function GameCard({ game }: Readonly<{ game: CodeGame | undefined }>) {
   return (
     <Theme name="dark">
       <Touchable
+        role="button"
         label={[title, headline, details].join(', ')}
         onPress={() => navigation.navigate('CodeGame')}
         gap={28}

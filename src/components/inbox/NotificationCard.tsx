@@ -34,6 +34,7 @@ export function NotificationCard({
   const time = formatRecentTime(createdAt);
   return (
     <Touchable
+      role="button"
       label={[isUnread && t('inbox.unread'), title, body, time].filter(Boolean).join(', ')}
       onPress={onPress}
       flexDirection="row"

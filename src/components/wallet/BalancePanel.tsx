@@ -56,6 +56,7 @@ export function BalancePanel({ query }: Readonly<{ query: LoadableQuery<Wallet> 
             onPress={() => navigation.navigate('TopUp')}
           />
           <Touchable
+            role="button"
             label={wallet ? t('bonus.open', { coins: coinsText }) : coinsText}
             onPress={() => navigation.navigate('Bonus')}
             flexDirection="row"

@@ -12,8 +12,8 @@ import { useVenues } from '@/hooks/useVenues';
 
 import { PayCodeImage } from './PayCodeImage';
 
-const MAXIMUM_CODE_SIZE = 148;
-const MAXIMUM_CODE_WIDTH_FRACTION = 0.39;
+const MAXIMUM_CODE_SIZE = 144;
+const MAXIMUM_CODE_WIDTH_FRACTION = 0.37;
 const MINIMUM_TEXT_WIDTH = 110;
 const LAYOUT = {
   flexDirection: 'row',
@@ -35,7 +35,12 @@ export function PayCodePreview({ state }: Readonly<{ state: PayCodeState }>) {
   const codeSize = Math.min(MAXIMUM_CODE_SIZE, Math.floor(width * MAXIMUM_CODE_WIDTH_FRACTION));
   const content = (
     <>
-      <YStack borderRadius="$thumbnail" overflow="hidden">
+      {/* The padding keeps the rounded corners out of the code's white margin. */}
+      <YStack
+        padding="$xs"
+        borderRadius="$thumbnail"
+        backgroundColor={payCode ? '$qrBackground' : '$raised'}
+      >
         <PayCodeImage state={state} size={codeSize} />
       </YStack>
       <YStack flex={1} minWidth={MINIMUM_TEXT_WIDTH * fontScale} gap="$xs">
@@ -60,6 +65,7 @@ export function PayCodePreview({ state }: Readonly<{ state: PayCodeState }>) {
   if (!payCode) return <XStack {...LAYOUT}>{content}</XStack>;
   return (
     <Touchable
+      role="button"
       {...LAYOUT}
       label={t('wallet.payCode.enlarge')}
       onPress={() => navigation.navigate('PayCode')}
