@@ -54,6 +54,11 @@ test.describe('the demo club', () => {
       await saveScreen('event-detail-end');
       await phone.tap('View the whole image');
       await saveScreen('event-flyer');
+      await phone.tap('Back');
+      await phone.tap('Back');
+      await phone.tap(/^Load Bearing, .*€/);
+      await phone.expectText('Book VIP');
+      await saveScreen('event-detail-sold-out');
 
       await phone.openScreen('DjList');
       await phone.expectText('Nuvia Kess');

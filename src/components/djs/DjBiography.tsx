@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 export function DjBiography({ dj }: Readonly<{ dj: Dj }>) {
   const { t } = useTranslation();
   return (
-    <YStack gap="$md" marginTop={-32}>
+    <YStack gap="$md">
       <YStack gap={2}>
         <Text variant="overline">{t('club.djs.resident')}</Text>
         <HeroTitle title={dj.name} />

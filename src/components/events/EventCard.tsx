@@ -24,6 +24,7 @@ export function EventCard({
 }: Readonly<{ item: EventListItem; onPress: () => void }>) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < LARGE_TITLE_MINIMUM_WIDTH;
   const start = `${useEventDay(event)} · ${formatTime(event.startsAt, event.timeZone)}`;
   const price = formatLowestPrice(t, sale);
   const label = [event.title, start, event.venueName, price, formatAvailability(t, sale)];
@@ -44,10 +45,7 @@ export function EventCard({
           <Text variant="overline" color="accent">
             {start}
           </Text>
-          <Text
-            variant={width / fontScale < LARGE_TITLE_MINIMUM_WIDTH ? 'heading' : 'cardTitle'}
-            numberOfLines={2}
-          >
+          <Text variant={isCompact ? 'heading' : 'cardTitle'} numberOfLines={isCompact ? 3 : 2}>
             {event.title}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { EventListItem } from '@/api/schema';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,9 @@ import { XStack } from '@/components/ui/Stack';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServerTime } from '@/hooks/useServerTime';
 import { formatAvailability } from '@/utils/sale';
+
+/** Below this window width, divided by the font scale, the buttons do not fit side by side. */
+const ROW_MINIMUM_WIDTH = 260;
 
 interface EventFooterProps extends EventListItem {
   hasVipAreas: boolean;
@@ -19,6 +23,8 @@ export function EventFooter({ event, sale, hasVipAreas, isClosed }: Readonly<Eve
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasStarted = Date.parse(event.startsAt) <= useServerTime();
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= ROW_MINIMUM_WIDTH;
   const isOnSale = sale.state === 'onSale';
   if (isClosed) {
     return (
@@ -31,19 +37,18 @@ export function EventFooter({ event, sale, hasVipAreas, isClosed }: Readonly<Eve
   return (
     <>
       <OfflineNotice text={t('events.detail.offline')} />
-      <XStack gap="$sm">
+      <XStack flexDirection={isRow ? 'row' : 'column'} gap="$sm">
         {hasVipAreas && !hasStarted && (
           <Button
             label={t('events.detail.bookVip')}
             variant="secondary"
-            flex={2}
             isDisabled={!isOnline}
             onPress={() => navigation.navigate('BookVip', { eventId: event.id })}
           />
         )}
         <Button
           label={isOnSale ? t('events.detail.getTickets') : formatAvailability(t, sale)}
-          flex={3}
+          flex={isRow ? 1 : undefined}
           isDisabled={!isOnSale || !isOnline}
           onPress={() => navigation.navigate('Checkout', { eventId: event.id })}
         />

@@ -13,7 +13,7 @@ export function EventOverview({
   const { t } = useTranslation();
   const { startsAt, endsAt, timeZone } = event;
   return (
-    <YStack gap="$md" marginTop={-12}>
+    <YStack gap="$md">
       <YStack gap="$xs">
         <HeroTitle title={event.title} />
         <Text variant="bodyStrong" color="accent">

@@ -50,7 +50,7 @@ export function TicketTypeRow({ ticketType, timeZone, onSelect }: Readonly<Ticke
               {name}
             </Text>
           </YStack>
-          <XStack alignItems="center" gap="$md">
+          <XStack flexGrow={1} alignItems="center" justifyContent="flex-end" gap="$md">
             <AvailabilityLabel state={state} remainingCount={remainingCount} />
             <Text
               variant={isUnavailable ? 'body' : 'amount'}

@@ -41,6 +41,11 @@ export function SlotBlock({ slot, state, timeZone, layout }: Readonly<SlotBlockP
     end: formatTime(endsAt, timeZone),
   });
 
+  const playingMark = hasBadge ? (
+    <Badge label={t('club.program.playing')} tone="contrast" />
+  ) : (
+    <Icon name="graphic-eq" size={16} />
+  );
   const content = (
     <YStack
       flex={1}
@@ -50,11 +55,11 @@ export function SlotBlock({ slot, state, timeZone, layout }: Readonly<SlotBlockP
       {hasPhoto && (
         <XStack alignItems="flex-start" justifyContent="space-between" marginBottom="$sm">
           <DjPhoto dj={dj} size={44} />
-          {isPlaying && hasBadge && <Badge label={t('club.program.playing')} tone="contrast" />}
+          {isPlaying && playingMark}
         </XStack>
       )}
       <XStack alignItems="center" gap="$xs">
-        {isPlaying && !hasBadge && <Icon name="graphic-eq" size={16} />}
+        {isPlaying && !hasPhoto && playingMark}
         <Text
           variant="amount"
           color={state === 'finished' ? 'muted' : 'text'}

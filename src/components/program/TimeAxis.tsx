@@ -1,4 +1,4 @@
-import { XStack, YStack } from '@/components/ui/Stack';
+import { Theme, XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatTime } from '@/utils/time';
 import type { HourMark } from '@/utils/timetable';
@@ -70,7 +70,10 @@ export function NowLine({
           {formatTime(nowMs, timeZone)}
         </Text>
       </YStack>
-      <YStack flex={1} height={2} backgroundColor="$accent" />
+      {/* The line crosses the playing sets, which are dark in both themes. */}
+      <Theme name="dark">
+        <YStack flex={1} height={2} backgroundColor="$accent" opacity={0.8} />
+      </Theme>
     </XStack>
   );
 }

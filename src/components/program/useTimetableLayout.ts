@@ -12,7 +12,7 @@ const DEFAULT_HOUR_HEIGHT = 82;
 const MAXIMUM_HOUR_HEIGHT = 300;
 /** Fits a name and a time, and is large enough to tap. */
 const MINIMUM_SLOT_HEIGHT = 56;
-const MINIMUM_COLUMN_WIDTH = 112;
+const MINIMUM_COLUMN_WIDTH = 108;
 /** The cut-off third column shows that the floors scroll sideways. */
 const MAXIMUM_VISIBLE_COLUMN_COUNT = 2.2;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
-import { ArtworkHero } from '@/components/club/ArtworkHero';
+import { HeroScreen } from '@/components/club/HeroScreen';
 import { HeroSkeleton } from '@/components/club/HeroSkeleton';
 import { RemovedContentScreen } from '@/components/club/RemovedContentScreen';
 import { DjBiography } from '@/components/djs/DjBiography';
@@ -14,7 +14,7 @@ import { SkeletonList } from '@/components/ui/Skeleton';
 import { useDjProfile, useDjs } from '@/hooks/useDjs';
 import type { ScreenProps } from '@/navigation/types';
 
-const HERO_ASPECT_RATIO = 0.98;
+const HERO_ASPECT_RATIO = 1.05;
 
 export function DjProfileScreen({ route }: Readonly<ScreenProps<'DjProfile'>>) {
   const { t } = useTranslation();
@@ -35,18 +35,19 @@ export function DjProfileScreen({ route }: Readonly<ScreenProps<'DjProfile'>>) {
     );
   }
   return (
-    <StackScreen hasFloatingHeader savedAtMs={query.dataUpdatedAt}>
-      <ScreenScroll
-        hero={<ArtworkHero image={dj.photo} title={dj.name} aspectRatio={HERO_ASPECT_RATIO} />}
-        onRefresh={query.refetch}
-      >
-        <DjBiography dj={dj} />
-        <Section title={t('club.djs.upcomingSets')}>
-          <QueryState query={query} skeleton={<SkeletonList count={2} />}>
-            {({ upcomingSets }) => <UpcomingSets sets={upcomingSets} />}
-          </QueryState>
-        </Section>
-      </ScreenScroll>
-    </StackScreen>
+    <HeroScreen
+      title={dj.name}
+      image={dj.photo}
+      aspectRatio={HERO_ASPECT_RATIO}
+      onRefresh={query.refetch}
+      savedAtMs={query.dataUpdatedAt}
+    >
+      <DjBiography dj={dj} />
+      <Section title={t('club.djs.upcomingSets')}>
+        <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+          {({ upcomingSets }) => <UpcomingSets sets={upcomingSets} />}
+        </QueryState>
+      </Section>
+    </HeroScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
-import { ArtworkHero } from '@/components/club/ArtworkHero';
+import { HeroScreen } from '@/components/club/HeroScreen';
 import { HeroSkeleton } from '@/components/club/HeroSkeleton';
 import { RemovedContentScreen } from '@/components/club/RemovedContentScreen';
 import { EventClosedNotice } from '@/components/events/EventClosedNotice';
@@ -47,8 +47,11 @@ export function EventDetailScreen({ route }: Readonly<ScreenProps<'EventDetail'>
   const isCancelled = event.status === 'cancelled';
   const isClosed = isCancelled || hasEnded(event, nowMs);
   return (
-    <StackScreen
-      hasFloatingHeader
+    <HeroScreen
+      title={event.title}
+      image={event.flyer}
+      aspectRatio={HERO_ASPECT_RATIO}
+      onRefresh={query.refetch}
       savedAtMs={query.dataUpdatedAt}
       headerAction={
         !isClosed && <EventHeaderActions event={event} venueAddress={detail?.venueAddress} />
@@ -62,18 +65,11 @@ export function EventDetailScreen({ route }: Readonly<ScreenProps<'EventDetail'>
         />
       }
     >
-      <ScreenScroll
-        hero={
-          <ArtworkHero image={event.flyer} title={event.title} aspectRatio={HERO_ASPECT_RATIO} />
-        }
-        onRefresh={query.refetch}
-      >
-        <EventOverview event={event} dressCode={detail?.dressCode} />
-        {isClosed && <EventClosedNotice reason={isCancelled ? 'cancelled' : 'ended'} />}
-        <QueryState query={query} skeleton={<SkeletonList count={3} />}>
-          {(data) => <EventSections detail={data} isClosed={isClosed} />}
-        </QueryState>
-      </ScreenScroll>
-    </StackScreen>
+      <EventOverview event={event} dressCode={detail?.dressCode} />
+      {isClosed && <EventClosedNotice reason={isCancelled ? 'cancelled' : 'ended'} />}
+      <QueryState query={query} skeleton={<SkeletonList count={3} />}>
+        {(data) => <EventSections detail={data} isClosed={isClosed} />}
+      </QueryState>
+    </HeroScreen>
   );
 }

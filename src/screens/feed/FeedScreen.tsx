@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CoinPill } from '@/components/bonus/CoinPill';
+import { FeedTitle } from '@/components/feed/FeedTitle';
 import { PostCard } from '@/components/feed/PostCard';
 import { TonightCard } from '@/components/feed/TonightCard';
 import { InboxButton } from '@/components/inbox/InboxButton';
 import { ScreenList } from '@/components/screen/ScreenList';
 import { TabScreen } from '@/components/screen/TabScreen';
-import { Wordmark } from '@/components/ui/Brand';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { usePosts } from '@/hooks/usePosts';
@@ -20,7 +20,7 @@ export function FeedScreen() {
   const tonight = checkIn.data?.[0];
   return (
     <TabScreen
-      title={<Wordmark />}
+      title={<FeedTitle />}
       savedAtMs={query.dataUpdatedAt}
       headerAction={
         <>

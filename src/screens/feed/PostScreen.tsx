@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/ApiError';
-import { ArtworkHero } from '@/components/club/ArtworkHero';
+import { HeroScreen } from '@/components/club/HeroScreen';
 import { HeroSkeleton } from '@/components/club/HeroSkeleton';
 import { RemovedContentScreen } from '@/components/club/RemovedContentScreen';
 import { LinkedEvent } from '@/components/feed/LinkedEvent';
@@ -25,37 +25,41 @@ export function PostScreen({ route }: Readonly<ScreenProps<'Post'>>) {
   if (hasErrorCode(query.error, 'NOT_FOUND'))
     return <RemovedContentScreen title={t('feed.missingTitle')} />;
 
-  const hero = query.data?.image && (
-    <ArtworkHero
-      image={query.data.image}
-      title={query.data.title}
-      aspectRatio={HERO_ASPECT_RATIO}
-    />
-  );
-  return (
-    <StackScreen hasFloatingHeader={Boolean(hero)} savedAtMs={query.dataUpdatedAt}>
-      <ScreenScroll hero={hero} onRefresh={query.refetch}>
-        <QueryState query={query} skeleton={<HeroSkeleton />}>
-          {(post) => (
-            <>
-              <YStack gap="$xs">
-                <Text variant="overline" color="accent">
-                  {formatPostAge(t, post.publishedAt, nowMs)}
-                </Text>
-                <Text role="heading" variant="screenTitle">
-                  {post.title}
-                </Text>
-              </YStack>
-              <Text selectable>{post.body}</Text>
-              {post.event && (
-                <Card marginTop="$sm" paddingVertical="$xs">
-                  <LinkedEvent event={post.event} />
-                </Card>
-              )}
-            </>
+  const content = (
+    <QueryState query={query} skeleton={<HeroSkeleton />}>
+      {(post) => (
+        <>
+          <YStack gap="$xs">
+            <Text variant="overline" color="accent">
+              {formatPostAge(t, post.publishedAt, nowMs)}
+            </Text>
+            <Text role="heading" variant="screenTitle">
+              {post.title}
+            </Text>
+          </YStack>
+          <Text selectable>{post.body}</Text>
+          {post.event && (
+            <Card marginTop="$sm" paddingVertical="$xs">
+              <LinkedEvent event={post.event} />
+            </Card>
           )}
-        </QueryState>
-      </ScreenScroll>
+        </>
+      )}
+    </QueryState>
+  );
+  return query.data?.image ? (
+    <HeroScreen
+      title={query.data.title}
+      image={query.data.image}
+      aspectRatio={HERO_ASPECT_RATIO}
+      savedAtMs={query.dataUpdatedAt}
+      onRefresh={query.refetch}
+    >
+      {content}
+    </HeroScreen>
+  ) : (
+    <StackScreen savedAtMs={query.dataUpdatedAt}>
+      <ScreenScroll onRefresh={query.refetch}>{content}</ScreenScroll>
     </StackScreen>
   );
 }
