@@ -34,7 +34,7 @@ CREATE TABLE wallet_transactions (
     created_at timestamptz NOT NULL
 );
 CREATE INDEX wallet_transactions_history_index ON wallet_transactions (user_id, sequence_number DESC);
-CREATE INDEX wallet_transactions_created_at_index ON wallet_transactions (created_at);
+CREATE INDEX wallet_transactions_created_at_index ON wallet_transactions (created_at) INCLUDE (amount_cents);
 CREATE INDEX wallet_transactions_staff_index ON wallet_transactions (staff_id, created_at)
 WHERE staff_id IS NOT NULL;
 CREATE UNIQUE INDEX wallet_transactions_reversed_once ON wallet_transactions (reversed_transaction_id)

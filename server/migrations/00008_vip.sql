@@ -7,10 +7,6 @@ CREATE INDEX vip_bookings_requested_index ON vip_bookings (created_at, id) WHERE
 CREATE INDEX orders_paid_at_index ON orders (paid_at) WHERE kind = 'tickets';
 CREATE INDEX orders_refunded_at_index ON orders (refunded_at) WHERE refunded_at IS NOT NULL;
 
--- A night's opening balance sums up to half of the ledger, which this index serves without the table.
-DROP INDEX wallet_transactions_created_at_index;
-CREATE INDEX wallet_transactions_created_at_index ON wallet_transactions (created_at) INCLUDE (amount_cents);
-
 CREATE VIEW vip_booking_details AS
 SELECT booking.id, booking.event_id, booking.area_id, booking.user_id, booking.party_size, booking.note,
     booking.status, booking.deposit_order_id, booking.min_spend_cents, booking.secret, booking.checked_in_at,

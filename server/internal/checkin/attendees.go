@@ -22,8 +22,6 @@ const (
 	maximumAttendeeCount = 50
 )
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
 // SearchAttendees finds the holders of an event's tickets and bookings by name or address, during admission.
 func (s *Service) SearchAttendees(ctx context.Context, eventID uuid.UUID, search *string) (api.AttendeeSearchResult, error) {
 	now := s.clock.Now()
@@ -38,7 +36,7 @@ func (s *Service) SearchAttendees(ctx context.Context, eventID uuid.UUID, search
 		return api.AttendeeSearchResult{Items: []api.Attendee{}}, nil
 	}
 	holders, err := s.db.SearchDoorAttendees(ctx, sqlc.SearchDoorAttendeesParams{
-		EventID: eventID, Pattern: "%" + likeEscaper.Replace(strings.TrimSpace(*search)) + "%", RowLimit: maximumAttendeeCount + 1,
+		EventID: eventID, Pattern: database.FormatSubstringPattern(*search), RowLimit: maximumAttendeeCount + 1,
 	})
 	if err != nil {
 		return api.AttendeeSearchResult{}, fmt.Errorf("search attendees of event %s: %w", eventID, err)

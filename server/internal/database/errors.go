@@ -9,8 +9,6 @@ import (
 	"nightjar/internal/apperror"
 )
 
-const sqlStateCharacterNotInRepertoire = "22021"
-
 // ConstraintErrors maps the name of a constraint to the refusal that its violation stands for.
 type ConstraintErrors map[string]error
 
@@ -36,10 +34,4 @@ func TranslateNoRows(err error, resourceName string) error {
 		return apperror.NewNotFound(resourceName)
 	}
 	return err
-}
-
-// IsInvalidText reports whether PostgreSQL refused a string that holds U+0000 or invalid UTF-8.
-func IsInvalidText(err error) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == sqlStateCharacterNotInRepertoire
 }

@@ -29,6 +29,9 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindUnavailable:     http.StatusServiceUnavailable,
 }
 
+// deletedUserErrors covers every operation that loses a race with the deletion of an account.
+var deletedUserErrors = database.ConstraintErrors{"user_not_deleted": apperror.NewNotFound("user")}
+
 // noContent is the result of an operation that answers 204.
 type noContent struct{}
 
@@ -90,12 +93,9 @@ func (s *server) newIdempotencyRequest(c *gin.Context, key uuid.UUID, input any)
 
 // abortWithError writes a refusal as it is. Any other error is logged and hidden from the caller.
 func abortWithError(c *gin.Context, err error) {
-	refusal, isRefusal := errors.AsType[*apperror.Error](err)
+	refusal, isRefusal := errors.AsType[*apperror.Error](deletedUserErrors.Translate(err))
 	if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		refusal, isRefusal = newBodyTooLargeError(sizeError), true
-	}
-	if database.IsInvalidText(err) {
-		refusal, isRefusal = apperror.NewInvalidField("body", "text must be UTF-8 without U+0000"), true
 	}
 	if !isRefusal {
 		abortWithFault(c, err)

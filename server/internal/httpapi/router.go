@@ -62,7 +62,6 @@ type Options struct {
 
 // server implements the generated ServerInterface.
 type server struct {
-	ServerInterface
 	Services
 	clock             clock.Clock
 	operationsByRoute map[routeKey]*operation

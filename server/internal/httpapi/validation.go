@@ -47,10 +47,12 @@ func validateRequest(c *gin.Context) {
 		Request:    c.Request,
 		PathParams: pathParameters,
 		Route:      &route,
-		Options:    &openapi3filter.Options{ExcludeRequestBody: isUpload, SkipSettingDefaults: true},
+		Options:    &openapi3filter.Options{ExcludeRequestBody: isUpload, SkipSettingDefaults: true, KeepValidatedValue: true},
 	})
 	if err != nil {
 		abortWithError(c, newMalformedRequestError(err))
+	} else if err := validateText(c); err != nil {
+		abortWithError(c, err)
 	}
 }
 

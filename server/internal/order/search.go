@@ -14,8 +14,6 @@ import (
 	"nightjar/internal/pagination"
 )
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
 // SearchOrders returns one page of the orders that match params, newest first.
 func (s *Service) SearchOrders(ctx context.Context, params api.SearchOrdersParams) (page api.AdminOrderPage, err error) {
 	orderIDs, err := s.findOrderIDs(ctx, params)
@@ -67,6 +65,6 @@ func (s *Service) findOrderIDs(ctx context.Context, params api.SearchOrdersParam
 		return s.db.ListRecentOrderIDs(ctx, sqlc.ListRecentOrderIDsParams{BeforeID: cursor.ID, EventID: params.EventID, QueryLimit: pagination.QueryLimit})
 	}
 	return s.db.SearchOrderIDsByPurchaser(ctx, sqlc.SearchOrderIDsByPurchaserParams{
-		Pattern: "%" + likeEscaper.Replace(searchText) + "%", BeforeID: cursor.ID, EventID: params.EventID, QueryLimit: pagination.QueryLimit,
+		Pattern: database.FormatSubstringPattern(searchText), BeforeID: cursor.ID, EventID: params.EventID, QueryLimit: pagination.QueryLimit,
 	})
 }

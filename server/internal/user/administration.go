@@ -3,7 +3,6 @@ package user
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,8 +15,6 @@ import (
 	"nightjar/internal/pagination"
 )
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
 // ListUsers returns one page of the accounts that match the filters, newest first.
 func (s *Service) ListUsers(ctx context.Context, params api.ListUsersParams) (api.AdminUserPage, error) {
 	cursor, err := pagination.ParseCursor(params.Cursor, pagination.DescendingStart)
@@ -26,7 +23,7 @@ func (s *Service) ListUsers(ctx context.Context, params api.ListUsersParams) (ap
 	}
 	pattern := "%"
 	if params.Search != nil {
-		pattern += likeEscaper.Replace(strings.TrimSpace(*params.Search)) + "%"
+		pattern = database.FormatSubstringPattern(*params.Search)
 	}
 	rows, err := database.QueryInTransaction(ctx, s.db, func(tx *database.Tx) ([]sqlc.SearchUsersWithWalletsRow, error) {
 		// The best index depends on the filters, so a cached generic plan would scan every user.

@@ -49,6 +49,7 @@ func assertOneWinner(t *testing.T, deletion, rival func() testutil.Response) {
 	requests := []func() testutil.Response{deletion, rival}
 	outcomes := testutil.CountOutcomes(testutil.SendConcurrently(2, func(index int) testutil.Response { return requests[index]() }))
 	assert.Equal(t, 1, outcomes[testutil.Success], outcomes)
+	assert.NotContains(t, outcomes, api.ErrorCodeInternalError)
 }
 
 func TestDeleteAccountRevokesToken(t *testing.T) {

@@ -26,5 +26,5 @@ func NewService(db *database.DB, clock clock.Clock, signer *qrcode.Signer, order
 
 // Jobs returns the periodic work of this package.
 func (s *Service) Jobs() []scheduler.Job {
-	return []scheduler.Job{{Name: "declineUnansweredVIPRequests", Interval: 30 * time.Second, Run: s.declineUnansweredRequests}}
+	return []scheduler.Job{{Name: "decline unanswered VIP requests", Interval: 30 * time.Second, Run: s.declineUnansweredRequests}}
 }

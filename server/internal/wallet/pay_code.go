@@ -34,15 +34,19 @@ func (s *Service) GetPayCode(ctx context.Context, userID uuid.UUID) (api.PayCode
 	}
 	now := s.clock.Now()
 	timestamp := now.Truncate(time.Second)
-	subject := qrcode.Subject{Purpose: qrcode.PurposePayment, ID: userID}
 	return api.PayCode{
-		QRPayload:         s.signer.Sign(subject, encodeCounter(wallet.PayCodeCounter), timestamp),
+		QRPayload:         SignPayCode(s.signer, userID, wallet.PayCodeCounter, timestamp),
 		ServerTime:        now,
 		RotatesAt:         timestamp.Add(qrcode.RotationInterval),
 		ExpiresAt:         timestamp.Add(2 * qrcode.RotationInterval),
 		Wallet:            convertWallet(wallet),
 		LatestTransaction: latestTransaction,
 	}, nil
+}
+
+// SignPayCode returns the payload that authorizes one operation while the wallet's counter is counter.
+func SignPayCode(signer *qrcode.Signer, userID uuid.UUID, counter int, timestamp time.Time) string {
+	return signer.Sign(qrcode.Subject{Purpose: qrcode.PurposePayment, ID: userID}, encodeCounter(counter), timestamp)
 }
 
 // consumePayCode locks the wallet of a scanned pay code and increments its counter. A later refusal

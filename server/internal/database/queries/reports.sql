@@ -89,4 +89,4 @@ SELECT id, display_name FROM users WHERE id = ANY(sqlc.arg(ids)::uuid[]);
 
 -- name: CountOpenAdminTasks :one
 SELECT (SELECT count(*) FROM vip_bookings WHERE status = 'requested') AS pending_vip_request_count,
-    (SELECT count(*) FROM wallets WHERE shortfall_cents > 0) AS blocked_wallet_count;
+    (SELECT count(*) FROM wallets JOIN users ON users.id = user_id WHERE shortfall_cents > 0 AND deleted_at IS NULL) AS blocked_wallet_count;
