@@ -49,3 +49,9 @@ $$;
 -- +goose StatementEnd
 CREATE TRIGGER wallet_transactions_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON wallet_transactions
 FOR EACH STATEMENT EXECUTE FUNCTION reject_ledger_change();
+
+-- The sum of all wallet_transactions before instant. Derived data: a job refills an emptied table.
+CREATE TABLE ledger_checkpoints (
+    instant timestamptz PRIMARY KEY,
+    balance_cents bigint NOT NULL
+);

@@ -2,6 +2,7 @@
 package app
 
 import (
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -60,19 +61,21 @@ type App struct {
 	logger       *slog.Logger
 	publisher    *realtime.Publisher
 	realtimePool *pgxpool.Pool
+	staffPool    *pgxpool.Pool
 }
 
 // New builds an instance without starting it.
 func New(dependencies Dependencies) (*App, error) {
-	realtimePool, err := realtime.NewPool(dependencies.Pool.Config())
-	if err != nil {
+	realtimePool, realtimeErr := database.ClonePool(dependencies.Pool, realtime.PoolSize)
+	staffPool, staffErr := database.ClonePool(dependencies.Pool, dependencies.Pool.Config().MaxConns)
+	if err := errors.Join(realtimeErr, staffErr); err != nil {
 		return nil, err
 	}
 	publisher := realtime.NewPublisher(realtimePool, dependencies.Logger)
-	db := database.New(dependencies.Pool, publisher.PublishChange)
+	db := database.NewWithStaffPool(dependencies.Pool, staffPool, publisher.PublishChange)
 	services := newServices(db, dependencies)
 	services.Realtime = realtime.NewHub(realtimePool, services.Auth, dependencies.Clock, dependencies.Logger)
-	metrics := newMetricsRegistry(dependencies.Pool, services.Realtime)
+	metrics := newMetricsRegistry(map[string]*pgxpool.Pool{"main": dependencies.Pool, "staff": staffPool}, services.Realtime)
 	handler, err := httpapi.NewHandler(services, httpapi.Options{
 		Clock:          dependencies.Clock,
 		Logger:         dependencies.Logger,
@@ -84,7 +87,7 @@ func New(dependencies Dependencies) (*App, error) {
 		return nil, fmt.Errorf("create HTTP handler: %w", err)
 	}
 	jobs := slices.Concat(services.Auth.Jobs(), services.Media.Jobs(), services.Notifications.Jobs(),
-		services.Orders.Jobs(), services.Realtime.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
+		services.Orders.Jobs(), services.Realtime.Jobs(), services.Reports.Jobs(), services.Tickets.Jobs(), services.VIP.Jobs())
 	return &App{
 		Handler:      handler,
 		DB:           db,
@@ -94,7 +97,14 @@ func New(dependencies Dependencies) (*App, error) {
 		logger:       dependencies.Logger,
 		publisher:    publisher,
 		realtimePool: realtimePool,
+		staffPool:    staffPool,
 	}, nil
+}
+
+// Close closes the pools that New has created. Serve calls it.
+func (a *App) Close() {
+	a.realtimePool.Close()
+	a.staffPool.Close()
 }
 
 func newServices(db *database.DB, dependencies Dependencies) httpapi.Services {

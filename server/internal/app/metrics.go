@@ -13,16 +13,19 @@ import (
 	"nightjar/internal/scheduler"
 )
 
-func newMetricsRegistry(pool *pgxpool.Pool, hub *realtime.Hub) *prometheus.Registry {
+func newMetricsRegistry(poolsByName map[string]*pgxpool.Pool, hub *realtime.Hub) *prometheus.Registry {
 	registry := prometheus.NewRegistry()
 	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	factory := promauto.With(registry)
 	factory.NewGaugeFunc(prometheus.GaugeOpts{Name: "nightjar_websocket_clients", Help: "Authenticated WebSocket connections."},
 		func() float64 { return float64(hub.CountClients()) })
-	factory.NewGaugeFunc(prometheus.GaugeOpts{Name: "nightjar_database_connections_in_use", Help: "Pool connections in use."},
-		func() float64 { return float64(pool.Stat().AcquiredConns()) })
-	factory.NewCounterFunc(prometheus.CounterOpts{Name: "nightjar_database_wait_seconds_total", Help: "Time spent waiting for a pool connection."},
-		func() float64 { return pool.Stat().EmptyAcquireWaitTime().Seconds() })
+	for name, pool := range poolsByName {
+		labels := prometheus.Labels{"pool": name}
+		factory.NewGaugeFunc(prometheus.GaugeOpts{Name: "nightjar_database_connections_in_use", Help: "Pool connections in use.", ConstLabels: labels},
+			func() float64 { return float64(pool.Stat().AcquiredConns()) })
+		factory.NewCounterFunc(prometheus.CounterOpts{Name: "nightjar_database_wait_seconds_total", Help: "Time spent waiting for a pool connection.", ConstLabels: labels},
+			func() float64 { return pool.Stat().EmptyAcquireWaitTime().Seconds() })
+	}
 	return registry
 }
 

@@ -37,6 +37,7 @@ type ServeOptions struct {
 // Serve runs the instance until ctx ends. It then stops its parts in the reverse order of their
 // start, so that running requests and jobs finish and their changes are still published.
 func (a *App) Serve(ctx context.Context, options ServeOptions) error {
+	defer a.Close()
 	serveErrors := make(chan error, 2)
 	if options.MetricsListener != nil {
 		metricsRoutes := http.NewServeMux()
@@ -68,7 +69,6 @@ func (a *App) StartRealtime() (stop func()) {
 	return func() {
 		stopPublisher()
 		stopHub()
-		a.realtimePool.Close()
 	}
 }
 

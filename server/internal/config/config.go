@@ -15,7 +15,7 @@ const minimumSecretBytes = 32
 // Database holds the settings that every command needs.
 type Database struct {
 	URL            string `env:"DATABASE_URL,notEmpty"`
-	MaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
+	MaxConnections int32  `env:"DATABASE_MAX_CONNECTIONS" envDefault:"12"`
 }
 
 // Server holds the settings of `nightjar serve`.

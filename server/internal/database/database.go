@@ -4,11 +4,8 @@ package database
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"nightjar/internal/database/sqlc"
@@ -17,13 +14,19 @@ import (
 // DB runs single queries on the pool, and write use cases through RunInTransaction.
 type DB struct {
 	*sqlc.Queries
-	pool          *pgxpool.Pool
+	pools         pools
 	publishChange func(Change)
 }
 
 // New returns a DB that passes each change of a committed transaction to publishChange.
 func New(pool *pgxpool.Pool, publishChange func(Change)) *DB {
-	return &DB{Queries: sqlc.New(pool), pool: pool, publishChange: publishChange}
+	return NewWithStaffPool(pool, pool, publishChange)
+}
+
+// NewWithStaffPool is New with a separate pool for the contexts of UseStaffPool.
+func NewWithStaffPool(mainPool, staffPool *pgxpool.Pool, publishChange func(Change)) *DB {
+	both := pools{main: mainPool, staff: staffPool}
+	return &DB{Queries: sqlc.New(both), pools: both, publishChange: publishChange}
 }
 
 // Connect opens a pool of at most maxConnections and checks that the database answers.
@@ -33,12 +36,7 @@ func Connect(ctx context.Context, databaseURL string, maxConnections int32) (*pg
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = maxConnections
-	poolConfig.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
-		connection.TypeMap().RegisterType(&pgtype.Type{
-			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-		})
-		return nil
-	}
+	poolConfig.AfterConnect = registerTypes
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)

@@ -12,7 +12,7 @@ import (
 func QueryInSnapshot[Result any](ctx context.Context, db *DB, operation func(queries *sqlc.Queries) (Result, error)) (Result, error) {
 	var result Result
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	err := pgx.BeginTxFunc(ctx, db.pool, options, func(tx pgx.Tx) (err error) {
+	err := pgx.BeginTxFunc(ctx, db.pools.selectPool(ctx), options, func(tx pgx.Tx) (err error) {
 		result, err = operation(sqlc.New(tx))
 		return err
 	})

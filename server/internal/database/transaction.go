@@ -23,7 +23,7 @@ func (tx *Tx) PublishAfterCommit(change Change) {
 
 // RunInTransaction commits the work of operation, or rolls it back when operation returns an error.
 func (db *DB) RunInTransaction(ctx context.Context, operation func(tx *Tx) error) error {
-	connection, err := db.pool.Acquire(ctx)
+	connection, err := db.pools.selectPool(ctx).Acquire(ctx)
 	if err != nil {
 		return fmt.Errorf("acquire connection: %w", err)
 	}

@@ -12,6 +12,7 @@ import (
 	"nightjar/api"
 	"nightjar/internal/apperror"
 	"nightjar/internal/auth"
+	"nightjar/internal/database"
 )
 
 const (
@@ -58,6 +59,9 @@ func (s *server) authorize(c *gin.Context) {
 	c.Set(operationKey, operation)
 	if operation.allowsRole(publicRole) {
 		return
+	}
+	if !operation.allowsRole(string(api.RoleGuest)) {
+		c.Request = c.Request.WithContext(database.UseStaffPool(c.Request.Context()))
 	}
 	actor, renewedToken, err := s.Auth.Authenticate(c.Request.Context(), strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer "))
 	if err != nil {

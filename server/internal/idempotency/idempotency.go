@@ -29,41 +29,63 @@ type Request struct {
 	ReceivedAt time.Time
 }
 
-// Execute runs operation in a transaction that also stores its result under the request's key. If
-// the key already has a result, Execute returns that instead. A refusal stores nothing.
+// Execute runs operation in a transaction that also stores its result under the request's key.
+//
+// A first attempt, which is the common case, needs no look-up. A retry runs operation again, and
+// either is refused or violates the key's primary key; both roll it back, and Execute returns the
+// stored result instead. operation must therefore have no effect outside tx. A refusal stores nothing.
 func Execute[Result any](ctx context.Context, db *database.DB, request Request, operation func(tx *database.Tx) (Result, error)) (Result, error) {
-	return database.QueryInTransaction(ctx, db, func(tx *database.Tx) (result Result, err error) {
-		stored, err := LockKey(ctx, tx, request)
-		if err == nil {
-			if !bytes.Equal(stored.RequestHash, request.Hash) {
-				return result, errKeyReused
-			}
-			err = json.Unmarshal(stored.Response, &result)
+	result, operationErr := database.QueryInTransaction(ctx, db, func(tx *database.Tx) (Result, error) {
+		result, err := operation(tx)
+		if err != nil {
 			return result, err
 		}
-		if !database.IsNoRows(err) {
-			return result, fmt.Errorf("read idempotency key %s: %w", request.Key, err)
-		}
-		if result, err = operation(tx); err != nil {
-			return result, err
-		}
-		return result, StoreResult(ctx, tx, request, result)
+		return result, storeResult(ctx, tx, request, result)
 	})
-}
-
-// LockKey waits for any running request with the same key, then returns what the key has stored.
-// It returns pgx.ErrNoRows for an unused key.
-func LockKey(ctx context.Context, tx *database.Tx, request Request) (sqlc.GetIdempotencyKeyRow, error) {
-	if err := tx.Pipelined.AcquireExclusiveLock(ctx, "idempotency:"+request.Key.String()); err != nil {
-		return sqlc.GetIdempotencyKeyRow{}, err
+	if operationErr == nil {
+		return result, nil
 	}
-	return tx.GetIdempotencyKey(ctx, sqlc.GetIdempotencyKeyParams{
-		Key: request.Key, UserID: request.UserID, Operation: request.Operation,
-	})
+
+	var storedResult Result
+	stored, err := readKey(ctx, db, request)
+	switch {
+	case database.IsNoRows(err):
+		return storedResult, operationErr
+	case err != nil:
+		return storedResult, err
+	case !bytes.Equal(stored.RequestHash, request.Hash):
+		return storedResult, errKeyReused
+	}
+	err = json.Unmarshal(stored.Response, &storedResult)
+	return storedResult, err
 }
 
-// StoreResult records result under a key that LockKey found unused.
-func StoreResult(ctx context.Context, tx *database.Tx, request Request, result any) error {
+// Resolve returns the result that is stored under the request's key. If there is none, it returns
+// nil and voids the key, so that a delayed copy of the request can no longer succeed.
+func Resolve[Result any](ctx context.Context, db *database.DB, request Request) (result *Result, err error) {
+	err = db.VoidIdempotencyKey(ctx, sqlc.VoidIdempotencyKeyParams{
+		Key: request.Key, UserID: request.UserID, Operation: request.Operation, CreatedAt: request.ReceivedAt,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("void idempotency key %s: %w", request.Key, err)
+	}
+	stored, err := readKey(ctx, db, request)
+	if err != nil {
+		return nil, err
+	}
+	err = json.Unmarshal(stored.Response, &result)
+	return result, err
+}
+
+func readKey(ctx context.Context, db *database.DB, request Request) (sqlc.GetIdempotencyKeyRow, error) {
+	stored, err := db.GetIdempotencyKey(ctx, sqlc.GetIdempotencyKeyParams{Key: request.Key, UserID: request.UserID, Operation: request.Operation})
+	if err != nil {
+		return stored, fmt.Errorf("read idempotency key %s: %w", request.Key, err)
+	}
+	return stored, nil
+}
+
+func storeResult(ctx context.Context, tx *database.Tx, request Request, result any) error {
 	response, err := json.Marshal(result)
 	if err != nil {
 		return fmt.Errorf("encode result of %s: %w", request.Operation, err)

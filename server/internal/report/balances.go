@@ -9,8 +9,11 @@ import (
 	"nightjar/internal/database/sqlc"
 )
 
+// checkpointDelay is far longer than any transaction, so no entry can still arrive before a checkpoint.
+const checkpointDelay = 12 * time.Hour
+
 func (l nightLedger) sumWalletBalances(ctx context.Context, queries *sqlc.Queries) (api.ReportWalletBalances, error) {
-	spanOpeningCents, err := sumBalancesAt(ctx, queries, l.night.span.start)
+	spanOpeningCents, err := queries.SumLedgerBefore(ctx, l.night.span.start)
 	if err != nil {
 		return api.ReportWalletBalances{}, fmt.Errorf("sum wallet balances at %s: %w", l.night.span.start, err)
 	}
@@ -22,17 +25,9 @@ func (l nightLedger) sumWalletBalances(ctx context.Context, queries *sqlc.Querie
 	return balances, nil
 }
 
-// sumBalancesAt reads only the shorter side of the ledger: it adds up the entries before instant,
-// or subtracts the later ones from the current balances.
-func sumBalancesAt(ctx context.Context, queries *sqlc.Queries, instant time.Time) (int, error) {
-	isInOlderHalf, err := queries.IsInOlderHalfOfLedger(ctx, instant)
-	if err != nil {
-		return 0, err
-	}
-	if isInOlderHalf {
-		return queries.SumLedgerBefore(ctx, instant)
-	}
-	return queries.SubtractLedgerSinceFromBalances(ctx, instant)
+// recordCheckpoints lets a report start from a stored sum, whatever the ledger's length.
+func (s *Service) recordCheckpoints(ctx context.Context) error {
+	return s.db.InsertLedgerCheckpoints(ctx, s.clock.Now().Add(-checkpointDelay))
 }
 
 func addMovement(balances *api.ReportWalletBalances, group ledgerGroup) {

@@ -104,6 +104,7 @@ func (s *Server) start() {
 
 	s.App, err = app.New(s.dependencies)
 	require.NoError(s.t, err)
+	s.t.Cleanup(s.Close)
 	s.t.Cleanup(s.StartRealtime())
 	httpServer := httptest.NewServer(s.Handler)
 	s.t.Cleanup(httpServer.Close)

@@ -2,7 +2,6 @@ package wallet
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -20,7 +19,7 @@ const centsPerEuro = 100
 // ChargeWallet debits a scanned wallet, and credits 1 coin per full euro.
 func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.ChargeInput) (api.CashierReceipt, error) {
 	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
-		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		if err != nil {
 			return api.CashierReceipt{}, err
 		}
@@ -29,6 +28,7 @@ func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request i
 			AmountCents: -input.AmountCents,
 			CoinsDelta:  input.AmountCents / centsPerEuro,
 			VenueID:     &input.VenueID,
+			usesPayCode: true,
 		})
 	})
 }
@@ -36,7 +36,7 @@ func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request i
 // TopUpWalletAtVenue credits a scanned wallet with money that the cashier has taken.
 func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.VenueTopUpInput) (api.CashierReceipt, error) {
 	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
-		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		if err != nil {
 			return api.CashierReceipt{}, err
 		}
@@ -44,6 +44,7 @@ func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, req
 			Type:        sqlc.WalletTransactionTypeTopup,
 			AmountCents: input.AmountCents,
 			VenueID:     &input.VenueID,
+			usesPayCode: true,
 			Tender:      new(sqlc.Tender(input.Tender)),
 		})
 	})
@@ -52,7 +53,7 @@ func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, req
 // PayOutWallet debits a scanned wallet's whole balance.
 func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.PayoutInput) (api.CashierReceipt, error) {
 	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
-		guest, err := s.consumePayCode(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
+		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		switch {
 		case err != nil:
 			return api.CashierReceipt{}, err
@@ -65,6 +66,7 @@ func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request i
 			Type:        sqlc.WalletTransactionTypePayout,
 			AmountCents: -guest.BalanceCents,
 			VenueID:     &input.VenueID,
+			usesPayCode: true,
 			Tender:      new(sqlc.Tender(input.Tender)),
 		})
 		if err != nil {
@@ -80,29 +82,13 @@ func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request i
 	})
 }
 
-// ResolveCashierRequest returns the receipt of a request that went through. Otherwise it voids the
-// request's key by storing a null result under an empty hash, which no request matches.
+// ResolveCashierRequest returns the receipt of a request that went through, and voids any other.
 func (s *Service) ResolveCashierRequest(ctx context.Context, staffID uuid.UUID, pending api.PendingCashierRequest) (api.CashierRequestOutcome, error) {
-	request := idempotency.Request{
-		Key:        pending.IdempotencyKey,
-		UserID:     staffID,
-		Operation:  string(pending.Operation),
-		Hash:       []byte{},
-		ReceivedAt: s.clock.Now(),
-	}
-	var receipt *api.CashierReceipt
-	err := s.db.RunInTransaction(ctx, func(tx *database.Tx) error {
-		stored, err := idempotency.LockKey(ctx, tx, request)
-		if database.IsNoRows(err) {
-			return idempotency.StoreResult(ctx, tx, request, nil)
-		}
-		if err != nil {
-			return err
-		}
-		return json.Unmarshal(stored.Response, &receipt)
+	receipt, err := idempotency.Resolve[api.CashierReceipt](ctx, s.db, idempotency.Request{
+		Key: pending.IdempotencyKey, UserID: staffID, Operation: string(pending.Operation), ReceivedAt: s.clock.Now(),
 	})
 	if err != nil {
-		return api.CashierRequestOutcome{}, fmt.Errorf("resolve idempotency key %s: %w", request.Key, err)
+		return api.CashierRequestOutcome{}, err
 	}
 	if receipt == nil {
 		return api.CashierRequestOutcome{Status: api.CashierRequestOutcomeStatusVoided}, nil

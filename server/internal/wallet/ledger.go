@@ -38,6 +38,8 @@ type Entry struct {
 	// Description names the event or reward, or gives the reason for a reversal.
 	Description string
 	CreatedAt   time.Time
+	// usesPayCode increments the counter, which invalidates the pay code that authorized the entry.
+	usesPayCode bool
 }
 
 // AppendEntry is the only writer of balances. It locks the wallet, changes it and records the
@@ -56,6 +58,7 @@ func AppendEntry(ctx context.Context, tx *database.Tx, entry Entry) (sqlc.Wallet
 		ReversedTransactionID: entry.ReversedTransactionID,
 		Description:           entry.Description,
 		CreatedAt:             entry.CreatedAt,
+		UsesPayCode:           entry.usesPayCode,
 		IsPurchase:            entry.Type == sqlc.WalletTransactionTypePayment || entry.Type == sqlc.WalletTransactionTypeCoinRedeem,
 	})
 	if database.IsNoRows(err) {

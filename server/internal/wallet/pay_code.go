@@ -49,9 +49,8 @@ func SignPayCode(signer *qrcode.Signer, userID uuid.UUID, counter int, timestamp
 	return signer.Sign(qrcode.Subject{Purpose: qrcode.PurposePayment, ID: userID}, encodeCounter(counter), timestamp)
 }
 
-// consumePayCode locks the wallet of a scanned pay code and increments its counter. A later refusal
-// rolls tx back, which leaves the code usable.
-func (s *Service) consumePayCode(ctx context.Context, tx *database.Tx, staffID uuid.UUID, qrPayload string, scannedAt time.Time) (account, error) {
+// lockScannedAccount verifies a pay code and locks its wallet. The caller's entry sets usesPayCode.
+func (s *Service) lockScannedAccount(ctx context.Context, tx *database.Tx, staffID uuid.UUID, qrPayload string, scannedAt time.Time) (account, error) {
 	payload, err := qrcode.Parse(qrPayload)
 	if err != nil || payload.Purpose != qrcode.PurposePayment {
 		return account{}, qrcode.ErrInvalid
@@ -66,10 +65,7 @@ func (s *Service) consumePayCode(ctx context.Context, tx *database.Tx, staffID u
 	if err := s.verifyPayCode(payload, guest.PayCodeCounter, scannedAt); err != nil {
 		return account{}, err
 	}
-	if err := guest.checkStaffAccess(staffID); err != nil {
-		return account{}, err
-	}
-	return guest, tx.Pipelined.IncrementPayCodeCounter(ctx, guest.UserID)
+	return guest, guest.checkStaffAccess(staffID)
 }
 
 func (s *Service) verifyPayCode(payload qrcode.Payload, counter int, scannedAt time.Time) error {

@@ -2,7 +2,8 @@
 -- Returns no row when the entry is a purchase and the wallet is blocked.
 WITH wallet AS (
     UPDATE wallets
-    SET balance_cents = balance_cents + @amount_cents, coin_balance = coin_balance + @coins_delta
+    SET balance_cents = balance_cents + @amount_cents, coin_balance = coin_balance + @coins_delta,
+        pay_code_counter = pay_code_counter + sqlc.arg(uses_pay_code)::boolean::integer
     WHERE wallets.user_id = @user_id AND (shortfall_cents = 0 OR NOT sqlc.arg(is_purchase)::boolean)
     RETURNING wallets.user_id, balance_cents, coin_balance
 )

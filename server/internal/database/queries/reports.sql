@@ -15,17 +15,6 @@ LEFT JOIN LATERAL (
 WHERE entry.created_at >= sqlc.arg(starts_at)::timestamptz AND entry.created_at < sqlc.arg(ends_at)::timestamptz
 GROUP BY 1, 2, 3, 4, 5, 6, 7, 8;
 
--- name: IsInOlderHalfOfLedger :one
-SELECT coalesce(sqlc.arg(instant)::timestamptz - min(created_at) < max(created_at) - sqlc.arg(instant)::timestamptz, true)::boolean
-FROM wallet_transactions;
-
--- name: SumLedgerBefore :one
-SELECT coalesce(sum(amount_cents), 0)::bigint FROM wallet_transactions WHERE created_at < @instant;
-
--- name: SubtractLedgerSinceFromBalances :one
-SELECT ((SELECT coalesce(sum(balance_cents), 0) FROM wallets)
-    - (SELECT coalesce(sum(amount_cents), 0) FROM wallet_transactions WHERE created_at >= @instant))::bigint;
-
 -- name: SumTicketOrders :many
 SELECT method, false AS is_refund, sum(quantity)::bigint AS ticket_count, sum(total_cents)::bigint AS total_cents
 FROM orders

@@ -9,9 +9,6 @@ SELECT sqlc.embed(wallets), users.display_name, users.deleted_at
 FROM wallets JOIN users ON users.id = wallets.user_id
 WHERE wallets.user_id = $1;
 
--- name: IncrementPayCodeCounter :exec
-UPDATE wallets SET pay_code_counter = pay_code_counter + 1 WHERE user_id = $1;
-
 -- name: ListWalletHistory :many
 SELECT sqlc.embed(ledger), venues.name AS venue_name, venues.time_zone, orders.kind AS order_kind,
     reversal.id AS reversal_id
@@ -32,3 +29,6 @@ LIMIT @row_limit::integer;
 
 -- name: ReduceWalletShortfall :one
 UPDATE wallets SET shortfall_cents = shortfall_cents - @amount_cents WHERE user_id = @user_id RETURNING *;
+
+-- name: IncrementPayCodeCounter :exec
+UPDATE wallets SET pay_code_counter = pay_code_counter + 1 WHERE user_id = $1;
