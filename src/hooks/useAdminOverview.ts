@@ -1,4 +1,4 @@
-import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { useApiQuery } from './useApiQuery';
 import { useIsScreenActive } from './useIsScreenActive';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -15,6 +15,3 @@ export const useAdminOverview = () =>
       refetchInterval: POLL_INTERVAL_MS,
     },
   );
-
-export const useUpcomingAdminEvents = () =>
-  usePagedQuery('/admin/events', { query: { period: 'upcoming' } });

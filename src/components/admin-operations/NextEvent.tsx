@@ -5,7 +5,7 @@ import { EventBanner } from '@/components/events/EventBanner';
 import { QueryFallback } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUpcomingAdminEvents } from '@/hooks/useAdminOverview';
+import { useAdminEvents } from '@/hooks/useAdminContent';
 import { formatDay } from '@/utils/time';
 
 import { SetupCard } from './SetupCard';
@@ -14,7 +14,7 @@ import { SetupCard } from './SetupCard';
 export function NextEvent() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useUpcomingAdminEvents();
+  const query = useAdminEvents('upcoming');
   if (!query.data) return <QueryFallback query={query} skeleton={<Skeleton height={104} />} />;
 
   const event = query.data.find((item) => item.event.status !== 'cancelled')?.event;
@@ -25,6 +25,7 @@ export function NextEvent() {
   const subtitle = event.status === 'draft' ? t('adminOperations.home.draft') : event.venueName;
   return (
     <Touchable
+      role="button"
       label={[overline, event.title, subtitle].join(', ')}
       onPress={() => navigation.navigate('AdminEvent', { eventId: event.id })}
     >

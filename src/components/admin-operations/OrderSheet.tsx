@@ -93,7 +93,6 @@ export function OrderSheet({
       {isConfirming && (
         <RefundDialog
           adminOrder={adminOrder}
-          confirmLabel={refundLabel}
           onRefunded={onClose}
           onClose={() => setIsConfirming(false)}
         />

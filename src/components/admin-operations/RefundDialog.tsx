@@ -9,20 +9,14 @@ import { formatCents } from '@/utils/money';
 
 interface RefundDialogProps {
   adminOrder: AdminOrder;
-  confirmLabel: string;
   onRefunded: () => void;
   onClose: () => void;
 }
 
-export function RefundDialog({
-  adminOrder,
-  confirmLabel,
-  onRefunded,
-  onClose,
-}: Readonly<RefundDialogProps>) {
+export function RefundDialog({ adminOrder, onRefunded, onClose }: Readonly<RefundDialogProps>) {
   const { t } = useTranslation();
   const refund = useRefundOrder(adminOrder.order.id);
-  const isFree = adminOrder.order.totalCents === 0;
+  const action = adminOrder.order.totalCents === 0 ? 'void' : 'refund';
 
   // A free order has no refundedTo.
   function handleSuccess({ refundedTo = 'complimentary', totalCents }: Order) {
@@ -34,9 +28,9 @@ export function RefundDialog({
 
   return (
     <ConfirmDialog
-      title={t(`adminOperations.orders.${isFree ? 'voidTitle' : 'refundTitle'}`)}
+      title={t(`adminOperations.orders.${action}Title`)}
       message={describeRefund(t, adminOrder)}
-      confirmLabel={confirmLabel}
+      confirmLabel={t(`adminOperations.orders.${action}Confirm`)}
       cancelLabel={t('adminOperations.orders.keep')}
       isDestructive
       isLoading={refund.isPending}

@@ -48,6 +48,7 @@ function TonightEvent({ figures }: Readonly<{ figures: ReportEvent }>) {
   });
   return (
     <Touchable
+      role="button"
       label={[t('common.tonight'), event.title, subtitle].join(', ')}
       onPress={() => navigation.navigate('AdminEvent', { eventId: event.id })}
     >

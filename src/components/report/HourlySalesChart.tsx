@@ -15,6 +15,7 @@ import { formatTime } from '@/utils/time';
 const PLOT_HEIGHT = 146;
 const MAXIMUM_BAR_WIDTH = 48;
 const AXIS_LABEL_WIDTH = 24;
+const VALUE_LABEL_WIDTH = 84;
 /** The screen's gutters and the card's padding. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
@@ -33,19 +34,21 @@ export function HourlySalesChart({ hours, timeZone }: Readonly<HourlySalesChartP
   const { baselineOffset, bars } = layOutBars(values, PLOT_HEIGHT);
   const tappedIndex = hours.findIndex(({ startsAt }) => startsAt === tappedStartsAt);
   const selectedIndex = tappedIndex >= 0 ? tappedIndex : values.indexOf(Math.max(...values));
-  const columnWidth = (width - HORIZONTAL_INSET) / hours.length;
+  const plotWidth = width - HORIZONTAL_INSET;
+  const columnWidth = plotWidth / hours.length;
   const labelWidth = AXIS_LABEL_WIDTH * fontScale;
   const labelStep = Math.ceil(labelWidth / columnWidth);
+  const valueWidth = VALUE_LABEL_WIDTH * fontScale;
+  const centeredOffset = (selectedIndex + 0.5) * columnWidth - valueWidth / 2;
+  const valueOffset = Math.max(0, Math.min(centeredOffset, plotWidth - valueWidth));
 
   return (
     <YStack gap="$xs">
-      <XStack aria-hidden>
-        <YStack flexGrow={selectedIndex + 0.5} />
+      <YStack aria-hidden width={valueWidth} marginLeft={valueOffset} alignItems="center">
         <Text variant="captionStrong" isTabular>
           {formatCents(values[selectedIndex] ?? 0)}
         </Text>
-        <YStack flexGrow={hours.length - selectedIndex - 0.5} />
-      </XStack>
+      </YStack>
       <XStack role="radiogroup" aria-label={t('report.chartLabel')} position="relative">
         {baselineOffset < PLOT_HEIGHT && (
           <Divider position="absolute" top={baselineOffset} left={0} right={0} />

@@ -32,6 +32,7 @@ export function NightPicker({ date, currentDate, onChange }: Readonly<NightPicke
   return (
     <>
       <Touchable
+        role="button"
         label={t('report.nightLabel', { date: formatCalendarDate(date) })}
         onPress={() => setIsOpen(true)}
         hitSlop={4}

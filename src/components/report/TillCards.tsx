@@ -70,11 +70,11 @@ export function CashierCard({ cashiers }: Readonly<{ cashiers: readonly ReportTi
             ].join(' · ')}
           />
           <AmountRow
-            label={t('report.tenders.cash')}
+            label={t('report.cashTaken')}
             amount={formatCents(topups.cashCents - payouts.cashCents)}
           />
           <AmountRow
-            label={t('report.tenders.terminal')}
+            label={t('report.terminalTaken')}
             amount={formatCents(topups.terminalCents - payouts.terminalCents)}
           />
         </YStack>

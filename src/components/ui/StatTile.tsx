@@ -5,8 +5,12 @@ import { Card } from './Card';
 import { XStack } from './Stack';
 import { Text } from './Text';
 
-/** Fits a five-digit amount in euros at the default font scale. */
-const MINIMUM_TILE_WIDTH = 160;
+/** At the default font scale, a short value fits two to a row at 320 dp, and a long one at 360 dp. */
+const MINIMUM_WIDTHS = { shortValue: 136, longValue: 160 };
+const SHORT_VALUE_LENGTH = '€999.99'.length;
+
+/** The value's text stops growing at this scale. */
+const MAXIMUM_WIDTH_SCALE = 1.5;
 
 interface StatTileProps {
   label: string;
@@ -17,13 +21,15 @@ interface StatTileProps {
 
 export function StatTile({ label, value, suffix }: Readonly<StatTileProps>) {
   const { fontScale } = useWindowDimensions();
+  const minimumWidth =
+    MINIMUM_WIDTHS[value.length > SHORT_VALUE_LENGTH ? 'longValue' : 'shortValue'];
   return (
     <Card
       accessible
       aria-label={[label, value, suffix].filter(Boolean).join(' ')}
       flexGrow={1}
-      flexBasis={MINIMUM_TILE_WIDTH * fontScale}
-      flexShrink={1}
+      flexBasis="45%"
+      minWidth={minimumWidth * Math.min(fontScale, MAXIMUM_WIDTH_SCALE)}
       gap={2}
       paddingVertical={14}
     >

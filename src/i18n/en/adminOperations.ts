@@ -5,8 +5,8 @@ export const adminOperations = {
   home: {
     title: 'Admin',
     eventFigures: '{{sold}} of {{stock}} sold · {{admitted}} admitted',
-    cashlessSales: 'Cashless sales',
-    topups: 'Top-ups',
+    cashlessSales: 'Cashless tonight',
+    topups: 'Top-ups tonight',
     nextEvent: 'Nothing tonight · Next {{day}}',
     draft: 'Draft',
     waiting: '{{count}} waiting',
@@ -24,7 +24,7 @@ export const adminOperations = {
   },
   setup: {
     venue: {
-      overline: 'Step 1 of 2',
+      overline: 'First step',
       title: 'Set up your club',
       message: 'Start with a venue: its address, hours and time zone. Your first event comes next.',
       action: 'Set up a venue',
@@ -110,6 +110,8 @@ export const adminOperations = {
     usedWarning_other: '{{count}} tickets have already been checked in.',
     voidsBooking: 'Its VIP booking is cancelled.',
     irreversible: 'This can’t be undone.',
+    refundConfirm: 'Confirm refund',
+    voidConfirm: 'Void order',
     keep: 'Keep the order',
     refunded: {
       card: '{{amount}} refunded to the card',
@@ -124,7 +126,7 @@ export const adminOperations = {
     ticketType: 'Ticket type',
     remaining: '{{count}} left',
     quantity: 'Quantity',
-    stockNotice: 'Complimentary tickets come out of the stock that is on sale.',
+    stockNotice: 'Free tickets come out of the stock on sale.',
     submit: 'Issue tickets',
     issued_one: '1 ticket issued to {{email}}',
     issued_other: '{{count}} tickets issued to {{email}}',
@@ -141,11 +143,11 @@ export const adminOperations = {
     title: 'Cancel event',
     total: 'To be refunded',
     stopsSales: 'Sales and scans stop at once',
-    stopsSalesDetail: 'Reservations, transfers and the waiting list end too.',
+    stopsSalesDetail: 'So do transfers and the waiting list.',
     refunds: 'Everyone gets their money back',
     refundsDetail: 'Tickets by the method used. Deposits and App Store payments go to the wallet.',
     notifies: 'Guests are told',
-    notifiesDetail: 'Buyers and ticket holders get a message and an e-mail.',
+    notifiesDetail: 'In the app and by e-mail.',
     action: 'Cancel this event',
     confirmTitle: 'Cancel {{event}}?',
     confirmMessage:

@@ -7,8 +7,8 @@ import { EventBanner } from '@/components/events/EventBanner';
 import { ScreenList } from '@/components/screen/ScreenList';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { SearchField } from '@/components/ui/SearchField';
+import { useAdminEvent } from '@/hooks/useAdminContent';
 import { useAdminOrders } from '@/hooks/useAdminOrders';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -58,6 +58,6 @@ export function AdminOrdersScreen({ route }: Readonly<ScreenProps<'AdminOrders'>
 }
 
 function FilteredEventBanner({ eventId }: Readonly<{ eventId: string }>) {
-  const { data } = useApiQuery('/admin/events/{id}', { path: { id: eventId } });
+  const { data } = useAdminEvent(eventId);
   return data ? <EventBanner event={data.event} /> : null;
 }

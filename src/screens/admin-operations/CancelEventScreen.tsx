@@ -6,7 +6,7 @@ import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryState';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useAdminEvent } from '@/hooks/useAdminContent';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { ScreenProps } from '@/navigation/types';
 import { hasEnded } from '@/utils/event';
@@ -14,7 +14,7 @@ import { hasEnded } from '@/utils/event';
 export function CancelEventScreen({ route, navigation }: Readonly<ScreenProps<'CancelEvent'>>) {
   const { t } = useTranslation();
   const nowMs = useServerTime();
-  const query = useApiQuery('/admin/events/{id}', { path: { id: route.params.eventId } });
+  const query = useAdminEvent(route.params.eventId);
   const event = query.data?.event;
 
   function renderContent() {

@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { ComplimentaryTicketsForm } from '@/forms/complimentary-tickets/ComplimentaryTicketsForm';
+import { useAdminEvent } from '@/hooks/useAdminContent';
 import { useIssueComplimentaryTickets } from '@/hooks/useAdminOrders';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { ScreenProps } from '@/navigation/types';
 import { showToast } from '@/stores/toast';
@@ -26,7 +26,7 @@ export function ComplimentaryTicketsScreen({
 }: Readonly<ScreenProps<'ComplimentaryTickets'>>) {
   const { t } = useTranslation();
   const nowMs = useServerTime();
-  const query = useApiQuery('/admin/events/{id}', { path: { id: route.params.eventId } });
+  const query = useAdminEvent(route.params.eventId);
   const issueTickets = useIssueComplimentaryTickets();
   const [issuedOrders, setIssuedOrders] = useState<IssuedOrder[]>([]);
   const latestOrder = issuedOrders[0];
