@@ -52,6 +52,7 @@ test('refunding an order returns its money and voids its tickets', async ({
   await phone.tap('Confirm refund');
 
   await phone.expectText('€36.00 refunded to the wallet');
+  await phone.tap('Done');
   await expect(phone.findControl(/^Mara Lindqvist.*Refunded$/)).toBeVisible();
   expect(await getBalanceCents(guest)).toBe(5000);
   const { tickets } = await readData(guest.api.GET('/tickets'));

@@ -70,6 +70,9 @@ test.describe('the demo club', () => {
     await phone.saveScreenshot('admin-order');
     await phone.tap(/^Refund €|^Void/);
     await phone.saveScreenshot('admin-order-refund');
+    await phone.tap(/^Confirm refund$|^Void order$/);
+    await phone.expectText('Done');
+    await phone.saveScreenshot('admin-order-refunded');
     await phone.start();
 
     await phone.openScreen('AdminUsers');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AdminOrder } from '@/api/schema';
+import type { AdminOrder, Order } from '@/api/schema';
 import { EventBanner } from '@/components/events/EventBanner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,28 +25,48 @@ export function OrderSheet({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { order, event, usedTicketCount } = adminOrder;
+  const [refundedOrder, setRefundedOrder] = useState<Order>();
+  const { event, usedTicketCount } = adminOrder;
+  const order = refundedOrder ?? adminOrder.order;
   const amount = formatCents(order.totalCents);
   const refundLabel =
     order.totalCents > 0
       ? t('adminOperations.orders.refund', { amount })
       : t('adminOperations.orders.voidFree');
 
+  // The sheet stays open, because iOS cannot dismiss a modal and its child at once.
+  function showRefund(updatedOrder: Order) {
+    setRefundedOrder(updatedOrder);
+    setIsConfirming(false);
+  }
+
   return (
     <Sheet
       title={t('adminOperations.orders.detailTitle')}
       onClose={onClose}
       footer={
-        isRefundable(order) && (
+        refundedOrder ? (
           <>
-            <OfflineNotice />
-            <Button
-              label={refundLabel}
-              variant="destructive"
-              isDisabled={!isOnline}
-              onPress={() => setIsConfirming(true)}
+            <Notice
+              tone="success"
+              text={t(`adminOperations.orders.refunded.${order.refundedTo ?? 'complimentary'}`, {
+                amount,
+              })}
             />
+            <Button label={t('common.done')} onPress={onClose} />
           </>
+        ) : (
+          isRefundable(order) && (
+            <>
+              <OfflineNotice />
+              <Button
+                label={refundLabel}
+                variant="destructive"
+                isDisabled={!isOnline}
+                onPress={() => setIsConfirming(true)}
+              />
+            </>
+          )
         )
       }
     >
@@ -93,7 +113,7 @@ export function OrderSheet({
       {isConfirming && (
         <RefundDialog
           adminOrder={adminOrder}
-          onRefunded={onClose}
+          onRefunded={showRefund}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { AdminOrder, Order } from '@/api/schema';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useRefundOrder } from '@/hooks/useAdminOrders';
-import { showToast } from '@/stores/toast';
 import { describeRefund } from '@/utils/adminOrders';
-import { formatCents } from '@/utils/money';
 
 interface RefundDialogProps {
   adminOrder: AdminOrder;
-  onRefunded: () => void;
+  onRefunded: (order: Order) => void;
   onClose: () => void;
 }
 
@@ -17,14 +15,6 @@ export function RefundDialog({ adminOrder, onRefunded, onClose }: Readonly<Refun
   const { t } = useTranslation();
   const refund = useRefundOrder(adminOrder.order.id);
   const action = adminOrder.order.totalCents === 0 ? 'void' : 'refund';
-
-  // A free order has no refundedTo.
-  function handleSuccess({ refundedTo = 'complimentary', totalCents }: Order) {
-    showToast(
-      t(`adminOperations.orders.refunded.${refundedTo}`, { amount: formatCents(totalCents) }),
-    );
-    onRefunded();
-  }
 
   return (
     <ConfirmDialog
@@ -35,7 +25,7 @@ export function RefundDialog({ adminOrder, onRefunded, onClose }: Readonly<Refun
       isDestructive
       isLoading={refund.isPending}
       error={refund.error}
-      onConfirm={() => refund.mutate(undefined, { onSuccess: handleSuccess })}
+      onConfirm={() => refund.mutate(undefined, { onSuccess: onRefunded })}
       onClose={onClose}
     />
   );
