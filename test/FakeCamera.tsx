@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { Camera, PermissionStatus, ScannerViewProps } from '@/services/types';
@@ -16,10 +16,17 @@ export class FakeCamera implements Camera {
 
   /** Delivers `frameCount` frames with the same QR code, before React can render in between. */
   async showQrCode(text: string, frameCount = 1): Promise<void> {
-    const { view } = this;
-    if (!view) throw new Error('showQrCode was called while no scanner view is mounted');
+    const view = await this.waitForView();
     await act(async () => {
       for (let frameIndex = 0; frameIndex < frameCount; frameIndex += 1) view.onScan(text);
+    });
+  }
+
+  /** Resolves with the props of the scanner view once it is mounted. */
+  waitForView(): Promise<ScannerViewProps> {
+    return waitFor(() => {
+      if (!this.view) throw new Error('no scanner view is mounted');
+      return this.view;
     });
   }
 }
