@@ -24,7 +24,7 @@ test('a charge whose response is dropped is reported after a restart and taken o
   await phone.start();
   await openStaffEntry(phone, 'Check your last payment');
 
-  await phone.expectText(/Your last payment went through/);
+  await phone.expectText(/The charge of €12.50 went through/);
   await phone.tap('Continue');
   await phone.expectText('€0.00');
   expect(await getBalanceCents(guest)).toBe(1750);

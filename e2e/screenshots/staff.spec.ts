@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/utils/time';
+import { staffResponses } from '@dev/fake-server/responses/staff';
 
 import { createClub } from '../support/club';
 import { test } from '../support/fixtures';
@@ -32,7 +33,7 @@ test('door', async ({ server, openPhone }) => {
   const ticketCode = await captureNewTicket(await openPhone(guest), guest, club);
   await phone.start();
   await phone.tap('Staff', 'tab');
-  await saveScreenshotWithText(phone, /0 of 1 in/, 'staff-door');
+  await saveScreenshotWithText(phone, /0 of 1 admitted/, 'staff-door');
   await phone.tap(/^Door,/);
   await saveScreenshotWithText(phone, 'Ready to scan', 'door-ready');
 
@@ -70,6 +71,19 @@ test('door', async ({ server, openPhone }) => {
   await phone.saveScreenshot('attendees-check-id');
 });
 
+test('staff without data', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.createAccount('admin'));
+  await phone.page.route(/\/(venues|staff\/events)$/, () => {});
+  await openStaffEntry(phone, 'Door');
+  await phone.saveScreenshot('door-loading');
+  await phone.tap('Back');
+  await phone.tap(/^Cashier,/);
+  await phone.saveScreenshot('cashier-loading');
+  await phone.tap('Back');
+  await phone.tap(/^Recent payments,/);
+  await saveScreenshotWithText(phone, 'No payments yet', 'cashier-transactions-empty');
+});
+
 test.describe('with the demo club', () => {
   test.use({ isSeeded: true });
 
@@ -95,7 +109,7 @@ test.describe('with the demo club', () => {
     await phone.tap('Yes, scan');
     await saveScreenshotWithText(phone, 'Insufficient balance', 'cashier-insufficient');
 
-    await phone.page.route(/staff\/(charge|requests)/, (route) => route.fulfill({ status: 502 }));
+    await phone.page.route(/staff\/(charge|requests)/, (route) => route.fulfill({ status: 500 }));
     await phone.tap('Scan again');
     await saveScreenshotWithText(phone, /Something went wrong/, 'cashier-resolving');
     await phone.page.unrouteAll();
@@ -116,6 +130,10 @@ test.describe('with the demo club', () => {
     await phone.tap('Back');
     await phone.tap(/^Vouchers,/);
     await phone.saveScreenshot('voucher-ready');
+    const voucher = staffResponses['POST /staff/vouchers/scan'];
+    await phone.page.route('**/staff/vouchers/scan', (route) => route.fulfill({ json: voucher }));
+    await phone.showToCamera(await capturePayCode(guestPhone));
+    await saveScreenshotWithText(phone, 'Valid', 'voucher-valid');
   });
 });
 
@@ -135,7 +153,7 @@ test('staff at 320 dp in the light theme', async ({ server, openPhone }) => {
 
   await phone.start();
   await openStaffEntry(phone, 'Top up a guest');
-  await enterAmount(phone, '1000.00');
+  await enterAmount(phone, '600.00');
   await phone.saveScreenshot('cashier-top-up-small-light');
   await phone.tap('Back');
   await phone.tap(/^Cashier,/);

@@ -49,7 +49,9 @@ export function RequestResolution({ request, onAcknowledge }: Readonly<RequestRe
   const action = { label: t('common.continue'), onPress: () => onAcknowledge(Boolean(receipt)) };
   if (receipt) {
     const content = describeReceipt(t, request, receipt);
-    const message = content.message ?? t('cashier.pending.completed');
+    const message = [t('cashier.pending.completed', { description }), content.message]
+      .filter(Boolean)
+      .join(' ');
     return <CashierResult content={{ ...content, message }} action={action} />;
   }
   return (

@@ -30,7 +30,7 @@ export function describeReceipt(
     tone: 'success',
     icon: 'check',
     headline: t(`cashier.${operation}.completed`),
-    subject: formatCents(Math.abs(receipt.amountCents)),
+    amount: formatCents(Math.abs(receipt.amountCents)),
     message: tender && operation === 'payOutWallet' ? t(`cashier.handOver.${tender}`) : undefined,
     rows,
   };
@@ -45,7 +45,7 @@ export function describeRefusal(
   if (hasErrorCode(error, 'INSUFFICIENT_BALANCE')) {
     return {
       tone: 'error',
-      icon: 'money-off',
+      icon: 'credit-card-off',
       headline: translateError(t, error),
       subject,
       message: t('cashier.insufficientHint'),

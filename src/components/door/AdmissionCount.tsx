@@ -17,15 +17,15 @@ export function AdmissionCount({ counts, isOnFill }: Readonly<AdmissionCountProp
   const color = isOnFill ? 'onFill' : 'text';
   return (
     <YStack gap={6} marginBottom="$md">
-      <XStack accessible alignItems="baseline" justifyContent="space-between" gap="$md">
-        <Text variant="bodyStrong" color={color}>
+      <XStack accessible alignItems="baseline" gap={6}>
+        <Text variant="bodyStrong" color={color} flex={1} numberOfLines={1}>
           {t('door.admitted')}
         </Text>
-        <Text variant="cardTitle" color={color} isTabular flexShrink={1}>
+        <Text variant="cardTitle" color={color} isTabular>
           {formatCount(counts.admittedCount)}
-          <Text variant="bodyStrong" color={color}>
-            {t('door.ofExpected', { expected: formatCount(counts.expectedCount) })}
-          </Text>
+        </Text>
+        <Text variant="bodyStrong" color={color}>
+          {t('door.ofExpected', { expected: formatCount(counts.expectedCount) })}
         </Text>
       </XStack>
       <ProgressBar

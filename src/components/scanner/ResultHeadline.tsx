@@ -8,17 +8,24 @@ import { spacing } from '@/theme/metrics';
 import { textVariants } from '@/theme/typography';
 
 const VARIANTS = ['scanResultLarge', 'scanResult', 'hero', 'tabTitle'] as const;
-/** The width of an average letter of the display font, in ems. */
-const LETTER_WIDTH = 0.7;
+const NARROW_LETTERS = 'Ifilrt';
+const NARROW_LETTER_EMS = 0.45;
+const WIDE_LETTER_EMS = 0.8;
 const ICON_SIZE = 72;
 const LARGE_ICON_SIZE = 96;
+
+const estimateWidthEms = (word: string): number =>
+  Array.from(word).reduce(
+    (ems, letter) => ems + (NARROW_LETTERS.includes(letter) ? NARROW_LETTER_EMS : WIDE_LETTER_EMS),
+    0,
+  );
 
 /** Returns the largest variant at which no word of `text` breaks. The largest of all is for one word. */
 function selectVariant(text: string, availableWidth: number) {
   const words = text.split(' ');
-  const letterCount = Math.max(...words.map((word) => word.length));
+  const widthEms = Math.max(...words.map(estimateWidthEms));
   const variant = VARIANTS.slice(words.length > 1 ? 1 : 0).find(
-    (name) => letterCount * LETTER_WIDTH * textVariants[name].fontSize <= availableWidth,
+    (name) => widthEms * textVariants[name].fontSize <= availableWidth,
   );
   return variant ?? 'screenTitle';
 }

@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { XStack, YStack } from '@/components/ui/Stack';
@@ -8,6 +8,9 @@ import { useServices } from '@/services/ServicesContext';
 
 import { ResultHeadline } from './ResultHeadline';
 import { ScannerPanel } from './ScannerPanel';
+
+/** Below this window height, the details are set tighter, so that they show without scrolling. */
+const COMPACT_WINDOW_HEIGHT = 740;
 
 export interface ResultRow {
   label: string;
@@ -18,6 +21,7 @@ export interface ResultContent {
   tone: 'success' | 'warning' | 'error';
   icon: IconName;
   headline: string;
+  amount?: string;
   /** Who or what the result is about. */
   subject?: string;
   message?: string;
@@ -34,6 +38,7 @@ export function ResultPanel({
   tone,
   icon,
   headline,
+  amount,
   subject,
   message,
   rows = [],
@@ -41,11 +46,12 @@ export function ResultPanel({
   footer,
 }: Readonly<ResultPanelProps>) {
   const { playHaptic } = useServices();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const signalResult = useEffectEvent(() => {
     playHaptic(tone);
     const details = rows.map(({ label, value }) => `${label}: ${value}`);
     AccessibilityInfo.announceForAccessibility(
-      [headline, subject, message, ...details].filter(Boolean).join('. '),
+      [headline, amount, subject, message, ...details].filter(Boolean).join('. '),
     );
   });
   useEffect(() => signalResult(), []);
@@ -53,9 +59,14 @@ export function ResultPanel({
   return (
     <ScannerPanel fill={tone} isFullHeight={isFullHeight} footer={footer}>
       <ResultHeadline text={headline} icon={icon} iconColor={tone} />
-      <YStack gap="$sm" marginTop="$xl" marginBottom="$sm">
+      <YStack gap="$sm" marginTop={isCompact ? '$sm' : '$xl'} marginBottom="$sm">
+        {amount ? (
+          <Text variant="cashierAmount" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
+            {amount}
+          </Text>
+        ) : null}
         {subject ? (
-          <Text variant="largeFigure" color="onFill" numberOfLines={2}>
+          <Text variant={isCompact ? 'cardTitle' : 'largeFigure'} color="onFill" numberOfLines={2}>
             {subject}
           </Text>
         ) : null}
@@ -68,7 +79,13 @@ export function ResultPanel({
       {rows.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <YStack height={1} backgroundColor="$onFill" opacity={0.2} />}
-          <XStack accessible alignItems="center" gap="$lg" minHeight={56} paddingVertical="$sm">
+          <XStack
+            accessible
+            alignItems="center"
+            gap="$lg"
+            minHeight={isCompact ? 40 : 56}
+            paddingVertical="$sm"
+          >
             <Text variant="bodyStrong" color="onFill">
               {label}
             </Text>

@@ -66,10 +66,9 @@ export const cashier = {
   amount: 'Wallet change',
   pending: {
     title: 'Checking the last payment',
-    message:
-      '{{description}} may or may not have gone through. Don’t take it again until you know.',
+    message: '{{description}} may or may not have gone through. Don’t repeat it until you know.',
     waiting: 'We’ll find out as soon as you’re back online.',
-    completed: 'Your last payment went through. Don’t take it again.',
+    completed: '{{description}} went through. Don’t repeat it.',
     voided: '{{description}} didn’t go through. No money was moved, so you can do it again.',
   },
   transactions: {

@@ -2,7 +2,7 @@ import type { ScanReason, ScanResult } from '@/api/schema';
 
 export const door = {
   title: 'Door',
-  hint: 'Point the camera at a ticket or a VIP code.',
+  hint: 'Point the camera at an entry code.',
   chooseEvent: 'Choose the event',
   selectedEvent: 'Event: {{title}}',
   noEventsTitle: 'No upcoming events',
@@ -12,7 +12,7 @@ export const door = {
   checkAgain: 'Check again',
   admissionStarts: 'Admission starts {{time}}.',
   admitted: 'Admitted',
-  ofExpected: ' of {{expected}}',
+  ofExpected: 'of {{expected}}',
   results: {
     valid: 'Valid',
     alreadyUsed: 'Already used',

@@ -106,7 +106,7 @@ describe('charge without a response', () => {
 
     await chargeGuest(app);
 
-    await screen.findByText(/Your last payment went through/);
+    await screen.findByText(/The charge of €12.50 went through/);
     const chargeKeys = app.server
       .listRequests('POST /staff/charge')
       .map(({ headers }) => headers.get('Idempotency-Key'));
@@ -155,7 +155,7 @@ describe('charge without a response', () => {
 
     await restartApp(app.services, ['Cashier']);
 
-    expect(await screen.findByText(/Your last payment went through/)).toBeOnTheScreen();
+    expect(await screen.findByText(/The charge of €12.50 went through/)).toBeOnTheScreen();
     await act(async () => respond()); // Ends the request's timeout timer.
   });
 
