@@ -16,6 +16,7 @@ export function EventPill({ title, onPress }: Readonly<{ title: string; onPress:
   const { width } = useWindowDimensions();
   return (
     <Touchable
+      role="button"
       label={t('door.selectedEvent', { title })}
       onPress={onPress}
       hitSlop={2}

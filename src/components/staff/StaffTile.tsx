@@ -17,6 +17,7 @@ export function StaffTile({ title, subtitle, icon, isPrimary, onPress }: Readonl
   const color = isPrimary ? 'onPrimary' : 'text';
   return (
     <Touchable
+      role="button"
       label={`${title}, ${subtitle}`}
       onPress={onPress}
       gap="$lg"
