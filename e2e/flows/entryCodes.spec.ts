@@ -41,8 +41,8 @@ for (const clockErrorMinutes of [5, -5]) {
     const guest = await server.createAccount('guest', { balanceCents: 1800 });
     const phone = await openPhone(guest);
     await phone.page.clock.setSystemTime(Date.now() + clockErrorMs);
-    const [ticket] = await buyTickets(guest, club);
     await phone.start();
+    const [ticket] = await buyTickets(guest, club);
     await waitUntilEntryStored(phone, ticket!.id);
 
     await phone.setOffline(true);

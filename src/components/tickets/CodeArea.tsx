@@ -25,8 +25,9 @@ export function CodeArea({ children }: Readonly<{ children: ReactNode }>) {
       justifyContent="center"
       minHeight={useCodeSize() + FRAME_HEIGHT}
       paddingHorizontal="$lg"
-      paddingTop="$sm"
-      paddingBottom={18}
+      gap="$sm"
+      paddingTop="$xs"
+      paddingBottom={14}
     >
       {children}
     </YStack>

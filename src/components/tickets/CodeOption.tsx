@@ -10,7 +10,12 @@ import { useWallet } from '@/hooks/useWallet';
 import { getEntryState, isTicket, type Entry } from '@/utils/entries';
 import { formatCents } from '@/utils/money';
 
-import { appearanceByState, formatEntryName, type StatusTone } from './entryAppearance';
+import {
+  appearanceByState,
+  formatEntryName,
+  formatTicketPosition,
+  type StatusTone,
+} from './entryAppearance';
 
 interface SelectionProps {
   isSelected: boolean;
@@ -26,14 +31,18 @@ interface EntryOptionProps extends SelectionProps {
 export function EntryOption({ entry, entries, ...selection }: Readonly<EntryOptionProps>) {
   const { t } = useTranslation();
   const state = getEntryState(entry, useServerTime());
-  const name = formatEntryName(t, entry, entries);
+  const title = isTicket(entry)
+    ? [t('tickets.ticket'), formatTicketPosition(t, entry, entries)].filter(Boolean).join(' ')
+    : formatEntryName(t, entry, entries);
   const hasSeveralEvents = entries.some(({ event }) => event.id !== entry.event.id);
-  const detail = isTicket(entry) ? name : t('common.guests', { count: entry.partySize });
+  const detail = isTicket(entry)
+    ? entry.ticketTypeName
+    : t('common.guests', { count: entry.partySize });
   return (
     <CodeOption
       {...selection}
       icon={isTicket(entry) ? 'confirmation-number' : 'weekend'}
-      title={isTicket(entry) ? t('tickets.ticket') : name}
+      title={title}
       subtitle={hasSeveralEvents ? `${entry.event.title} · ${detail}` : detail}
       status={
         state === 'active'

@@ -34,7 +34,7 @@ export function EntryCard({ entry, name }: Readonly<{ entry: Entry; name: string
 
   return (
     <Card padding={0}>
-      <Touchable label={`${listLabel}, ${startLabel}`} onPress={openEntry}>
+      <Touchable role="button" label={`${listLabel}, ${startLabel}`} onPress={openEntry}>
         <Artwork
           image={event.flyer}
           resolution="full"

@@ -13,7 +13,7 @@ import type { Entry } from '@/utils/entries';
 import { ARTWORK_POSITION } from './entryAppearance';
 import { EntryCodePanel } from './EntryCodePanel';
 
-/** Below this window height the artwork shrinks, so that the code shows without scrolling. */
+/** Below this window height the artwork shrinks and the details follow the code, which then needs no scrolling. */
 const TALL_WINDOW_HEIGHT = 760;
 
 interface EntryPassProps {
@@ -47,29 +47,40 @@ export function EntryPass({ entry, details }: Readonly<EntryPassProps>) {
           >
             {event.title}
           </Text>
-          <XStack
-            flexWrap="wrap"
-            justifyContent="space-between"
-            columnGap="$md"
-            rowGap="$sm"
-            marginTop="$xs"
-          >
-            {details.map(({ label, value }) => (
-              <YStack key={label} accessible maxWidth="100%">
-                <Text variant="caption" color="muted">
-                  {label}
-                </Text>
-                <Text variant="bodyStrong" numberOfLines={1}>
-                  {value}
-                </Text>
-              </YStack>
-            ))}
-          </XStack>
+          {isTallWindow && <PassDetails details={details} />}
         </YStack>
         <Perforation pattern="dashes" color="divider" notchColor={screenBackground} />
         <EntryCodePanel entry={entry} />
+        {!isTallWindow && (
+          <YStack paddingHorizontal={20} paddingBottom="$lg">
+            <PassDetails details={details} />
+          </YStack>
+        )}
       </Card>
     </Theme>
+  );
+}
+
+function PassDetails({ details }: Readonly<Pick<EntryPassProps, 'details'>>) {
+  return (
+    <XStack
+      flexWrap="wrap"
+      justifyContent="space-between"
+      columnGap="$md"
+      rowGap="$sm"
+      marginTop="$xs"
+    >
+      {details.map(({ label, value }) => (
+        <YStack key={label} accessible maxWidth="100%">
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {value}
+          </Text>
+        </YStack>
+      ))}
+    </XStack>
   );
 }
 

@@ -44,12 +44,12 @@ function PastTicketRow({ ticket }: Readonly<{ ticket: Ticket }>) {
   // The server lists a ticket as past up to a minute before the rounded clock reaches `endsAt`.
   const state = entryState === 'active' ? 'ended' : entryState;
   const stateLabel = t(`tickets.states.${state}.title`);
-  const subtitle = `${formatDay(event.startsAt, event.timeZone)} · ${ticket.ticketTypeName}`;
+  const day = formatDay(event.startsAt, event.timeZone);
   return (
     <ListRow
       title={event.title}
-      subtitle={subtitle}
-      accessibleLabel={`${event.title}, ${subtitle}, ${stateLabel}`}
+      subtitle={`${day}\n${ticket.ticketTypeName}`}
+      accessibleLabel={`${event.title}, ${day}, ${ticket.ticketTypeName}, ${stateLabel}`}
       leading={<FlyerThumbnail event={event} width={44} />}
       trailing={
         <Badge

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Ticket } from '@/api/schema';
 import type { IconName } from '@/components/ui/Icon';
 import { isTicket, listTicketsOfSameEvent, type Entry, type EntryState } from '@/utils/entries';
 
@@ -23,17 +24,23 @@ export const appearanceByState: Record<InactiveEntryState, { icon: IconName; ton
   cancelled: { icon: 'block', tone: 'error' },
 };
 
-/** Returns "General admission", with "2 of 3" when `entries` has more tickets for the event, or "VIP · Moon Booth". */
-export function formatEntryName(
+/** Returns "2 of 3" when `entries` has several tickets for the event of `ticket`. */
+export function formatTicketPosition(
   t: TFunction,
-  entry: Entry,
-  entries: readonly Entry[] = [],
-): string {
-  if (!isTicket(entry)) return t('tickets.vipArea', { area: entry.areaName });
-  const tickets = listTicketsOfSameEvent(entry, entries);
-  if (tickets.length < 2) return entry.ticketTypeName;
-  const number = tickets.findIndex(({ id }) => id === entry.id) + 1;
-  return `${entry.ticketTypeName} · ${t('tickets.position', { number, total: tickets.length })}`;
+  ticket: Ticket,
+  entries: readonly Entry[],
+): string | undefined {
+  const tickets = listTicketsOfSameEvent(ticket, entries);
+  if (tickets.length < 2) return undefined;
+  const number = tickets.findIndex(({ id }) => id === ticket.id) + 1;
+  return t('tickets.position', { number, total: tickets.length });
+}
+
+/** Returns "General admission · 2 of 3" or "VIP · Moon Booth". */
+export function formatEntryName(t: TFunction, entry: Entry, entries: readonly Entry[]): string {
+  return isTicket(entry)
+    ? [entry.ticketTypeName, formatTicketPosition(t, entry, entries)].filter(Boolean).join(' · ')
+    : t('tickets.vipArea', { area: entry.areaName });
 }
 
 export function formatRecipient(t: TFunction, entry: Entry): string {
