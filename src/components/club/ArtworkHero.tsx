@@ -32,6 +32,7 @@ export function ArtworkHero({ image, title, height }: Readonly<ArtworkHeroProps>
     <YStack marginHorizontal={-spacing.lg} marginTop={-spacing.xs} marginBottom={-spacing.md}>
       {image ? (
         <Touchable
+          role="button"
           label={t('club.viewImage')}
           onPress={() => navigation.navigate('ImageViewer', { image, title })}
         >

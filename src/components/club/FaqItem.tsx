@@ -15,6 +15,7 @@ export function FaqItem({
   return (
     <YStack>
       <Touchable
+        role="button"
         label={entry.question}
         isExpanded={isExpanded}
         onPress={() => setIsExpandedByUser(!isExpanded)}

@@ -10,6 +10,7 @@ export const DJ_CARD_HEIGHT = 104;
 export function DjCard({ dj, onPress }: Readonly<{ dj: Dj; onPress: () => void }>) {
   return (
     <Touchable
+      role="button"
       label={[dj.name, ...dj.genres].join(', ')}
       onPress={onPress}
       flexDirection="row"

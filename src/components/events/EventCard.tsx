@@ -30,6 +30,7 @@ export function EventCard({
   const label = [event.title, start, event.venueName, price, formatAvailability(t, sale)];
   return (
     <Touchable
+      role="button"
       label={label.filter(Boolean).join(', ')}
       onPress={onPress}
       flexDirection="row"

@@ -20,6 +20,7 @@ export function EventRow({ event, overline, subtitle, flyerWidth }: Readonly<Eve
   const navigation = useNavigation();
   return (
     <Touchable
+      role="button"
       label={[event.title, overline, subtitle].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       flexDirection="row"

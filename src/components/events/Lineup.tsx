@@ -19,6 +19,7 @@ export function Lineup({ eventId, slots }: Readonly<{ eventId: string; slots: re
       title={t('events.detail.lineup')}
       action={
         <Touchable
+          role="button"
           label={t('club.program.title')}
           onPress={() => navigation.navigate('DjProgram', { eventId })}
           hitSlop={spacing.md}
@@ -41,6 +42,7 @@ export function Lineup({ eventId, slots }: Readonly<{ eventId: string; slots: re
       >
         {djs.map((dj) => (
           <Touchable
+            role="button"
             key={dj.id}
             label={dj.name}
             onPress={() => navigation.navigate('DjProfile', { djId: dj.id })}

@@ -37,6 +37,7 @@ export function TicketTypeRow({ ticketType, timeZone, onSelect }: Readonly<Ticke
   return (
     <YStack>
       <Touchable
+        role="button"
         label={label.filter(Boolean).join(', ')}
         isDisabled={state !== 'onSale' || !isOnline}
         onPress={onSelect}

@@ -17,7 +17,7 @@ export function PostCard({ post, onPress }: Readonly<{ post: Post; onPress: () =
   const age = formatPostAge(t, post.publishedAt, useServerTime());
   return (
     <Card padding={0}>
-      <Touchable label={`${post.title}, ${age}`} onPress={onPress}>
+      <Touchable role="button" label={`${post.title}, ${age}`} onPress={onPress}>
         {post.image && (
           <Artwork image={post.image} resolution="full" width="100%" aspectRatio={16 / 9} />
         )}

@@ -34,6 +34,7 @@ export function TonightCard({
     .join(' · ');
   return (
     <Touchable
+      role="button"
       label={[t('feed.checkIn'), event.title, overline, subtitle].join(', ')}
       onPress={onPress}
     >

@@ -20,6 +20,7 @@ export function ProgramEventSelector({
   return (
     <>
       <Touchable
+        role="button"
         label={t('club.program.changeEvent', { title: event.title, subtitle })}
         onPress={() => setIsPickerOpen(true)}
         flexDirection="row"

@@ -77,6 +77,7 @@ export function SlotBlock({ slot, state, timeZone, layout }: Readonly<SlotBlockP
 
   return (
     <Touchable
+      role="button"
       label={state === 'upcoming' ? description : `${description}, ${t(`club.program.${state}`)}`}
       onPress={() => navigation.navigate('DjProfile', { djId: dj.id })}
       position="absolute"
