@@ -1,4 +1,5 @@
 import { addEventListener } from '@react-native-community/netinfo';
+import { CommonActions } from '@react-navigation/native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -56,7 +57,7 @@ async function startApp(services: TestServices, route: Route | undefined): Promi
   await act(async () => {});
   await waitFor(() => expect(navigationRef.isReady()).toBe(true), { interval: 5 });
   if (route)
-    await act(async () => navigationRef.navigate({ name: route[0], params: route[1] } as never));
+    await act(async () => navigationRef.dispatch(CommonActions.navigate(route[0], route[1])));
 }
 
 /** Waits for the control with the given accessible name, and taps it. */

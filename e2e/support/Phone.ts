@@ -93,10 +93,10 @@ export class Phone {
     name: Name,
     params?: RootRoutes[Name],
   ): Promise<void> {
-    await this.page.evaluate((route) => window.nightjarNavigation?.navigate(route as never), {
-      name,
-      params,
-    } as object);
+    await this.page.evaluate(
+      (payload) => window.nightjarNavigation?.dispatch({ type: 'NAVIGATE', payload }),
+      { name, params } as object,
+    );
   }
 
   /** Finds a visible control by its exact accessible name. */
