@@ -11,7 +11,11 @@ import { showToast } from '@/stores/toast';
 import { useIdempotentMutation, type IdempotencyHeader } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { useCardPayment, type CardOutcome } from './useCardPayment';
+import { useIsScreenActive } from './useIsScreenActive';
 import { ORDER_DEPENDENT_PATHS } from './useReceiptSubmission';
+
+/** How soon the screen notices that the order of a deferred payment has expired. */
+const ORDER_POLL_INTERVAL_MS = 15_000;
 
 /** Why the guest must not place another order: the previous one has no outcome yet. */
 export type UnresolvedReason = 'paying' | 'pending' | 'unconfirmed' | 'orderUnknown';
@@ -40,6 +44,7 @@ type SendOrder<Input> = (
 export function usePayment<Input>(send: SendOrder<Input>, onPaid: () => void): Payment<Input> {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
+  const isScreenActive = useIsScreenActive();
   const card = useCardPayment();
   const order = useIdempotentMutation({
     send,
@@ -55,7 +60,7 @@ export function usePayment<Input>(send: SendOrder<Input>, onPaid: () => void): P
   const { data: deferredOrder } = useApiQuery(
     '/orders/{id}',
     { path: { id: card.variables?.id ?? '' } },
-    { enabled: isDeferred },
+    { enabled: isDeferred && isScreenActive, refetchInterval: ORDER_POLL_INTERVAL_MS },
   );
 
   const isPaid = [order.data?.status, card.data, deferredOrder?.status].includes('paid');

@@ -7,7 +7,11 @@ export const useVipBookings = () => usePagedQuery('/vip-bookings', {}, { isPersi
 
 /** Keeps the previous event's areas while another's load, so that the form keeps what was typed. */
 export const useEventVipAreas = (eventId = '') =>
-  useApiQuery('/events/{id}/vip-areas', { path: { id: eventId } }, { enabled: eventId !== '', keepsPreviousData: true });
+  useApiQuery(
+    '/events/{id}/vip-areas',
+    { path: { id: eventId } },
+    { enabled: eventId !== '', keepsPreviousData: true },
+  );
 
 /** Takes the refund that the guest was shown. The server refuses to refund less. */
 export const useCancelVipBooking = (bookingId: string) =>

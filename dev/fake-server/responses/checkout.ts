@@ -1,11 +1,12 @@
-import type { EventVipArea, Order, VipBooking } from '@/api/schema';
+import type { EventVipArea, Order, OrderKind, VipBooking } from '@/api/schema';
+import { formatProductId } from '@/utils/order';
 import { DAY_MS } from '@/utils/time';
 
 import { createInstant, laterEvent, tonightEvent } from '../fixtures';
 import type { FakeResponses } from '../types';
 
 export const paidOrder: Order = {
-  id: 'order-1',
+  id: 'tickets',
   kind: 'tickets',
   method: 'wallet',
   status: 'paid',
@@ -58,23 +59,26 @@ export const confirmedBooking: VipBooking = {
   createdAt: createInstant(-DAY_MS),
 };
 
-const selectOrder = (method: string) => (method === 'card' ? pendingOrder : paidOrder);
+/** An order's ID is its kind, so that a canned receipt result can name what was bought. */
+const createOrder = (kind: OrderKind, method: string, totalCents: number, quantity = 1): Order => ({
+  ...(method === 'card' ? pendingOrder : paidOrder),
+  id: kind,
+  kind,
+  quantity,
+  totalCents,
+  productId: formatProductId(totalCents / quantity),
+});
 
 export const checkoutResponses: FakeResponses = {
   'GET /card-providers': ['appStore'],
-  'POST /orders': ({ body }) => ({
-    ...selectOrder(body.method),
-    quantity: body.quantity,
-    totalCents: body.expectedTotalCents,
-  }),
-  'POST /wallet/topup': ({ body }) => ({
-    ...pendingOrder,
-    kind: 'topup',
-    totalCents: body.amountCents,
-    productId: `eur_${body.amountCents}`,
-  }),
+  'POST /orders': ({ body }) =>
+    createOrder('tickets', body.method, body.expectedTotalCents, body.quantity),
+  'POST /wallet/topup': ({ body }) => createOrder('topup', 'card', body.amountCents),
   'GET /orders/{id}': pendingOrder,
-  'POST /orders/{id}/receipt': { outcome: 'paid', order: { ...paidOrder, method: 'card' } },
+  'POST /orders/{id}/receipt': ({ id }) => ({
+    outcome: 'paid',
+    order: { ...paidOrder, id, kind: id as OrderKind, method: 'card', totalCents: 2000 },
+  }),
   'POST /orders/{id}/cancel': { ...pendingOrder, status: 'failed' },
   'GET /me/waitlist': [],
   'POST /ticket-types/{id}/waitlist': undefined,
@@ -87,7 +91,7 @@ export const checkoutResponses: FakeResponses = {
   'GET /vip-bookings': { items: [confirmedBooking] },
   'POST /vip-bookings': ({ body }) => ({
     booking: { ...confirmedBooking, status: 'requested' },
-    order: { ...selectOrder(body.method), kind: 'vipDeposit' },
+    order: createOrder('vipDeposit', body.method, body.expectedDepositCents),
   }),
   'POST /vip-bookings/{id}/cancel': {
     ...confirmedBooking,

@@ -5,25 +5,21 @@ import type { TicketType } from '@/api/schema';
 import { OptionCard, RadioMark } from '@/components/ui/OptionCard';
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatCents, formatCount } from '@/utils/money';
 import { isOnSale } from '@/utils/order';
+import { formatAvailability, formatPrice, isStockLow } from '@/utils/sale';
 import { formatDayAndTime } from '@/utils/time';
 
 import { WaitlistButton } from './WaitlistButton';
 
-const LOW_STOCK_COUNT = 20;
-
 function describeAvailability(t: TFunction, ticketType: TicketType, timeZone: string): string {
   const { saleState, saleStartsAt, saleEndsAt, remainingCount } = ticketType;
-  if (saleState === 'soldOut') return t('checkout.soldOut');
   if (saleState === 'notStarted' && saleStartsAt) {
-    return t('checkout.saleStarts', { time: formatDayAndTime(saleStartsAt, timeZone) });
+    return t('events.sale.startsAt', { time: formatDayAndTime(saleStartsAt, timeZone) });
   }
-  if (saleState !== 'onSale') return t('checkout.saleEnded');
-  const remaining = formatCount(remainingCount);
-  return saleEndsAt
-    ? t('checkout.remainingUntil', { remaining, time: formatDayAndTime(saleEndsAt, timeZone) })
-    : t('checkout.remaining', { remaining });
+  const availability = formatAvailability(t, { state: saleState, remainingCount });
+  return saleState === 'onSale' && saleEndsAt
+    ? t('checkout.availableUntil', { availability, time: formatDayAndTime(saleEndsAt, timeZone) })
+    : availability;
 }
 
 interface TicketTypeOptionProps {
@@ -43,8 +39,7 @@ export function TicketTypeOption({
   const { name, priceCents, remainingCount, saleState } = ticketType;
   const isSelectable = isOnSale(ticketType);
   const availability = describeAvailability(t, ticketType, timeZone);
-  const price = priceCents > 0 ? formatCents(priceCents) : t('checkout.free');
-  const isStockLow = isSelectable && remainingCount <= LOW_STOCK_COUNT;
+  const price = formatPrice(t, priceCents);
   const color = isSelectable ? 'text' : 'muted';
   return (
     <YStack borderRadius="$tile" backgroundColor="$surface">
@@ -62,7 +57,10 @@ export function TicketTypeOption({
           <Text variant="bodyStrong" color={color}>
             {name}
           </Text>
-          <Text variant="caption" color={isStockLow ? 'warning' : 'muted'}>
+          <Text
+            variant="caption"
+            color={isSelectable && isStockLow(remainingCount) ? 'warning' : 'muted'}
+          >
             {availability}
           </Text>
         </YStack>

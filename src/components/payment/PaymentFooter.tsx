@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Payment } from '@/hooks/usePayment';
 import type { PaymentMethodChoice } from '@/hooks/usePaymentMethod';
-import { formatCents } from '@/utils/money';
+import { formatPrice } from '@/utils/sale';
 
 import { WalletShortage } from './WalletShortage';
 
@@ -67,9 +67,7 @@ export function PaymentFooter({
               {summary.detail}
             </Text>
           </YStack>
-          <Text variant="cardTitle">
-            {choice.totalCents > 0 ? formatCents(choice.totalCents) : t('checkout.free')}
-          </Text>
+          <Text variant="cardTitle">{formatPrice(t, choice.totalCents)}</Text>
         </XStack>
       )}
       <Button

@@ -1,12 +1,7 @@
 export const checkout = {
   title: 'Checkout',
   ticketType: 'Ticket type',
-  remaining: '{{remaining}} left',
-  remainingUntil: '{{remaining}} left · until {{time}}',
-  soldOut: 'Sold out',
-  saleStarts: 'On sale {{time}}',
-  saleEnded: 'Sale ended',
-  free: 'Free',
+  availableUntil: '{{availability}} · until {{time}}',
   quantity: 'Quantity',
   quantityHint: 'Up to {{maximum}} per order',
   quantityTooHigh: 'You can get up to {{maximum}}. Lower the quantity.',
@@ -19,7 +14,6 @@ export const checkout = {
   getFree_other: 'Get {{count}} free tickets',
   chooseTicketType: 'Choose a ticket type',
   nothingOnSale: 'No tickets on sale',
-  browseEvents: 'See other events',
   offline: 'Buying tickets needs a connection.',
   unavailable: {
     underAge: 'You need to be 18',

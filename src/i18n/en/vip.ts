@@ -1,9 +1,7 @@
 export const vip = {
   bookTitle: 'Book VIP',
-  chooseEvent: 'Choose a night',
   changeEvent: 'Change night: {{title}}, {{day}}',
   chooseAnotherEvent: 'Choose another night',
-  moreEvents: 'Show later nights',
   noEventsTitle: 'No nights to book yet',
   noEventsMessage: 'Tables open as soon as the next event is announced.',
   closedTitle: 'Booking has closed',

@@ -14,6 +14,7 @@ import { useEvent } from '@/hooks/useEvents';
 import { useIsAdult } from '@/hooks/useIsAdult';
 import { useTicketPayment } from '@/hooks/useOrders';
 import type { Payment } from '@/hooks/usePayment';
+import { useSaleWindowRefetch } from '@/hooks/useSaleWindowRefetch';
 import { useServerTime } from '@/hooks/useServerTime';
 import type { ScreenProps } from '@/navigation/types';
 import { hasEnded } from '@/utils/event';
@@ -21,6 +22,7 @@ import { hasEnded } from '@/utils/event';
 export function CheckoutScreen({ route, navigation }: Readonly<ScreenProps<'Checkout'>>) {
   const { t } = useTranslation();
   const query = useEvent(route.params.eventId);
+  useSaleWindowRefetch(query.data?.ticketTypes, query.refetch);
   const payment = useTicketPayment(() => navigation.popTo('Tabs', { screen: 'Tickets' }));
   return (
     <StackScreen title={t('checkout.title')} savedAtMs={query.dataUpdatedAt}>
@@ -70,7 +72,7 @@ function CheckoutContent({ onBrowseEvents, ...formProps }: Readonly<CheckoutCont
           icon="event-busy"
           title={t(`checkout.unavailable.${closureReason}`)}
           message={t('checkout.unavailable.otherNights')}
-          action={{ label: t('checkout.browseEvents'), onPress: onBrowseEvents }}
+          action={{ label: t('events.browse'), onPress: onBrowseEvents }}
         />
       ) : (
         <UnderAgeState />

@@ -7,8 +7,9 @@ import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryState';
-import { useBookableEvents } from '@/hooks/useBookableEvents';
+import { useEvents } from '@/hooks/useEvents';
 import { useDepositPayment } from '@/hooks/useOrders';
+import { useServerTime } from '@/hooks/useServerTime';
 import { useEventVipAreas } from '@/hooks/useVipBookings';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -18,9 +19,10 @@ const SKELETON = <OrderSkeleton bannerHeight={89} />;
 
 export function BookVipScreen({ route, navigation }: Readonly<ScreenProps<'BookVip'>>) {
   const { t } = useTranslation();
-  const { query: eventsQuery, events } = useBookableEvents();
+  const nowMs = useServerTime();
+  const eventsQuery = useEvents();
   const eventId = route.params?.eventId;
-  const nextEventId = events[0]?.id;
+  const nextEventId = eventsQuery.data?.find(({ event }) => Date.parse(event.startsAt) > nowMs)?.id;
   const offerQuery = useEventVipAreas(eventId);
   const payment = useDepositPayment(() => navigation.popTo('VipBookings'));
 

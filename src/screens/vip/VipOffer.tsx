@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EventVipAreas, VipBookingInput } from '@/api/schema';
+import { EventPicker } from '@/components/events/EventPicker';
 import { UnderAgeState } from '@/components/payment/UnderAgeState';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { VipEventHeader } from '@/components/vip/VipEventHeader';
-import { VipEventPicker } from '@/components/vip/VipEventPicker';
 import { BookVipForm } from '@/forms/book-vip/BookVipForm';
 import { useIsAdult } from '@/hooks/useIsAdult';
 import type { Payment } from '@/hooks/usePayment';
@@ -58,9 +58,9 @@ export function VipOffer({ onSelectEvent, ...formProps }: Readonly<VipOfferProps
         </ScreenScroll>
       )}
       {isPickerOpen && (
-        <VipEventPicker
-          selectedEventId={event.id}
-          onSelect={onSelectEvent}
+        <EventPicker
+          value={event.id}
+          onChange={({ id }) => onSelectEvent(id)}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,0 +1,53 @@
+import { readData } from '@/api/readData';
+import type { VipAreaInput } from '@/api/schema';
+
+import type { Club } from './club';
+import { createIdempotencyHeader, type Account } from './DevServer';
+import type { Phone } from './Phone';
+
+/** Taps from the Events tab to the checkout of Slow Eclipse. */
+export async function openCheckout(phone: Phone): Promise<void> {
+  await phone.tap('Events', 'tab');
+  await phone.tap(/Slow Eclipse/);
+  await phone.tap('Get tickets');
+}
+
+export async function countTickets(guest: Account): Promise<number> {
+  return (await readData(guest.api.GET('/tickets'))).tickets.length;
+}
+
+export async function getBalanceCents(guest: Account): Promise<number> {
+  return (await readData(guest.api.GET('/wallet'))).balanceCents;
+}
+
+/** By default the Moon Booth, for 6 guests with a deposit of 50 EUR. */
+export function createVipArea({ admin, venue }: Club, input: Partial<VipAreaInput> = {}) {
+  const defaults = { name: 'Moon Booth', capacity: 6, minSpendCents: 35_000, depositCents: 5000 };
+  return readData(
+    admin.api.POST('/admin/vip-areas', {
+      body: { ...defaults, venueId: venue.id, isActive: true, ...input },
+    }),
+  );
+}
+
+/** Requests an area for 2 guests, with the deposit from the guest's wallet. */
+export async function requestVipArea(
+  guest: Account,
+  { event }: Club,
+  area: { id: string; depositCents: number },
+) {
+  const { booking } = await readData(
+    guest.api.POST('/vip-bookings', {
+      params: { header: createIdempotencyHeader() },
+      body: {
+        eventId: event.id,
+        areaId: area.id,
+        partySize: 2,
+        note: '',
+        method: 'wallet',
+        expectedDepositCents: area.depositCents,
+      },
+    }),
+  );
+  return booking;
+}
