@@ -1,6 +1,6 @@
 import { readData } from '@/api/readData';
 
-import { countTickets, getBalanceCents, openCheckout } from '../support/checkout';
+import { closeApp, countTickets, getBalanceCents, openCheckout } from '../support/checkout';
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
 
@@ -61,7 +61,7 @@ test('a lost receipt is resubmitted after a restart, and the ticket is issued on
   await phone.tap('Pay €18.00');
   await phone.tap('Approve payment');
   await phone.expectText('Confirming your payment');
-  await phone.page.goto('about:blank');
+  await closeApp(phone);
   expect(await countTickets(guest)).toBe(0);
 
   await phone.page.unroute(RECEIPT_URL);

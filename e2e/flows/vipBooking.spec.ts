@@ -15,6 +15,7 @@ test('a deposit paid by card goes to the wallet when the guest cancels in time',
   await phone.tap('Book a table');
 
   await phone.type('Party size', '5');
+  await phone.type('Note', 'Birthday');
   await phone.tap('Pay €50.00 and request');
   await phone.tap('Approve payment');
   await phone.expectText('Requested');

@@ -12,6 +12,13 @@ export async function openCheckout(phone: Phone): Promise<void> {
   await phone.tap('Get tickets');
 }
 
+/** Stops the app and keeps its storage, until `phone.start()`. */
+export async function closeApp({ page }: Phone): Promise<void> {
+  const emptyPageUrl = new URL('/closed', page.url()).href;
+  await page.route(emptyPageUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(emptyPageUrl);
+}
+
 export async function countTickets(guest: Account): Promise<number> {
   return (await readData(guest.api.GET('/tickets'))).tickets.length;
 }

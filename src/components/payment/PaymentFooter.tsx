@@ -1,33 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { StickyFooter } from '@/components/screen/StickyFooter';
 import { Button } from '@/components/ui/Button';
-import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Payment } from '@/hooks/usePayment';
-import type { PaymentMethodChoice } from '@/hooks/usePaymentMethod';
 import { formatPrice } from '@/utils/sale';
 
-import { WalletShortage } from './WalletShortage';
+import { PaymentNotice, type PaymentNoticeProps } from './PaymentNotice';
 
-interface PaymentFooterProps {
-  payment: Pick<Payment<unknown>, 'isSubmitting' | 'error' | 'cardFailure'>;
-  choice: PaymentMethodChoice;
-  /** Labels the total. Without it, no total shows. */
+interface PaymentFooterProps extends PaymentNoticeProps {
+  /** Labels the total, which gives way to the keyboard. Without it, no total shows. */
   summary?: { title: string; detail: string };
   submitLabel: string;
-  offlineText: string;
   isDisabled?: boolean;
   onSubmit: () => void;
 }
 
-/** The total and the pay button, with the reason why the payment failed or cannot start. */
+/** The total and the pay button. A top-up replaces the button while the wallet is too low. */
 export function PaymentFooter({
-  payment: { isSubmitting, error, cardFailure },
+  payment,
   choice,
   summary,
   submitLabel,
@@ -36,30 +31,23 @@ export function PaymentFooter({
   onSubmit,
 }: Readonly<PaymentFooterProps>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
-  // A refusal by the wallet refetches the balance, which WalletShortage then explains.
-  const isWalletRefusal = hasErrorCode(error, 'INSUFFICIENT_BALANCE', 'WALLET_BLOCKED');
-  const hasShortage = choice.method === 'wallet' && !choice.canPay && !isSubmitting;
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const { method, missingCents, isWalletBlocked } = choice;
+  const needsTopUp = method === 'wallet' && missingCents > 0 && !isWalletBlocked;
 
   function submit() {
-    // Fixes the default method, so that a changed balance cannot switch it before a retry.
-    choice.selectMethod(choice.method);
+    // Pins the default method, so that a changed balance cannot switch it before a retry.
+    choice.selectMethod(method);
     Keyboard.dismiss();
     onSubmit();
   }
 
   return (
     <StickyFooter>
-      {hasShortage && <WalletShortage choice={choice} />}
-      {!isWalletRefusal && <ErrorNotice error={error} />}
-      {cardFailure && (
-        <Notice
-          tone={cardFailure === 'cancelled' ? 'info' : 'error'}
-          text={t(`checkout.cardFailure.${cardFailure}`)}
-        />
-      )}
-      <OfflineNotice text={offlineText} />
-      {summary && (
+      <PaymentNotice payment={payment} choice={choice} offlineText={offlineText} />
+      {summary && !isKeyboardOpen && (
         <XStack accessible alignItems="center" gap="$md">
           <YStack flex={1}>
             <Text variant="bodyStrong">{summary.title}</Text>
@@ -70,12 +58,21 @@ export function PaymentFooter({
           <Text variant="cardTitle">{formatPrice(t, choice.totalCents)}</Text>
         </XStack>
       )}
-      <Button
-        label={submitLabel}
-        isLoading={isSubmitting}
-        isDisabled={!isSubmitting && (isDisabled || !isOnline || !choice.canPay)}
-        onPress={submit}
-      />
+      {needsTopUp && !payment.isSubmitting ? (
+        <Button
+          label={t('checkout.topUp.title')}
+          icon="add"
+          isDisabled={!isOnline}
+          onPress={() => navigation.navigate('TopUp', { missingCents })}
+        />
+      ) : (
+        <Button
+          label={submitLabel}
+          isLoading={payment.isSubmitting}
+          isDisabled={!payment.isSubmitting && (isDisabled || !isOnline || !choice.canPay)}
+          onPress={submit}
+        />
+      )}
     </StickyFooter>
   );
 }

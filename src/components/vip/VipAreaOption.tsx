@@ -40,11 +40,16 @@ export function VipAreaOption({
       label={`${area.name}, ${description}`}
       isChecked={isChecked}
       isDisabled={!isRequestable}
+      opacity={1}
       onPress={onPress}
     >
-      <SeatDrawing capacity={area.capacity} partySize={isChecked ? partySize : undefined} />
+      <YStack opacity={isRequestable ? 1 : 0.35}>
+        <SeatDrawing capacity={area.capacity} partySize={isChecked ? partySize : undefined} />
+      </YStack>
       <YStack flex={1}>
-        <Text variant="bodyStrong">{area.name}</Text>
+        <Text variant="bodyStrong" color={isRequestable ? 'text' : 'muted'}>
+          {area.name}
+        </Text>
         <Text variant="caption" color="muted">
           {description}
         </Text>

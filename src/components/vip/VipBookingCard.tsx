@@ -69,6 +69,7 @@ export function VipBookingCard({ booking, onShowPass, onCancel }: Readonly<VipBo
                 accessibleLabel={t('vip.cancel.actionLabel', labelValues)}
                 variant="secondary"
                 size="medium"
+                flex={hasPass ? undefined : 1}
                 isDisabled={!isOnline}
                 onPress={onCancel}
               />
@@ -78,7 +79,6 @@ export function VipBookingCard({ booking, onShowPass, onCancel }: Readonly<VipBo
                 label={t('vip.showPass')}
                 accessibleLabel={t('vip.showPassLabel', labelValues)}
                 icon="qr-code-2"
-                variant="contrast"
                 size="medium"
                 flex={1}
                 onPress={onShowPass}

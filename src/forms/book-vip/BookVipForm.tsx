@@ -9,6 +9,7 @@ import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { Section } from '@/components/ui/Section';
 import { YStack } from '@/components/ui/Stack';
 import { DepositTerms } from '@/components/vip/DepositTerms';
+import { DiscardNoteGuard } from '@/components/vip/DiscardNoteGuard';
 import { VipAreaOption } from '@/components/vip/VipAreaOption';
 import { FormTextField } from '@/forms/fields/FormTextField';
 import { useSchemaForm } from '@/forms/useSchemaForm';
@@ -47,10 +48,11 @@ export function BookVipForm({
     },
     payment.error,
   );
-  const [areaId, partySize] = useWatch({ control, name: ['areaId', 'partySize'] });
+  const [areaId, partySize, note] = useWatch({ control, name: ['areaId', 'partySize', 'note'] });
   const selectedArea = openAreas.find(({ id }) => id === areaId);
   const choice = usePaymentMethod(selectedArea?.depositCents ?? 0);
   const hasDeposit = choice.totalCents > 0;
+  const isSent = payment.isSubmitting || payment.unresolvedReason !== undefined;
   const validatePartySize = () => void trigger('partySize');
 
   function getSubmitLabel(): string {
@@ -103,10 +105,15 @@ export function BookVipForm({
         {hasDeposit && <DepositTerms offer={offer} />}
         <PaymentMethodPicker choice={choice} />
       </ScreenScroll>
+      <DiscardNoteGuard hasUnsentNote={note.trim() !== '' && !isSent} />
       <PaymentFooter
         payment={payment}
         choice={choice}
-        summary={hasDeposit ? { title: t('vip.deposit'), detail: t('vip.depositHint') } : undefined}
+        summary={
+          hasDeposit
+            ? { title: t(`vip.depositByMethod.${choice.method}`), detail: t('vip.depositHint') }
+            : undefined
+        }
         submitLabel={getSubmitLabel()}
         offlineText={t('vip.offline')}
         isDisabled={!selectedArea || isOfferOutdated}

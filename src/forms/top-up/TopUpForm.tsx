@@ -34,6 +34,10 @@ export function TopUpForm({ initialAmountCents, payment }: Readonly<TopUpFormPro
   const amountText = useWatch({ control, name: 'amountCents' });
   const amountCents = amountRule.isValidSync(amountText) ? amountRule.cast(amountText) : 0;
   const choice = usePaymentMethod(amountCents, 1, 'card');
+  const rangeHint = t('checkout.topUp.amountHint', {
+    minimum: formatCents(TOP_UP_RANGE_CENTS.minimum),
+    maximum: formatCents(TOP_UP_RANGE_CENTS.maximum),
+  });
 
   return (
     <>
@@ -54,10 +58,7 @@ export function TopUpForm({ initialAmountCents, payment }: Readonly<TopUpFormPro
           control={control}
           name="amountCents"
           label={t('checkout.topUp.amount')}
-          hint={t('checkout.topUp.amountHint', {
-            minimum: formatCents(TOP_UP_RANGE_CENTS.minimum),
-            maximum: formatCents(TOP_UP_RANGE_CENTS.maximum),
-          })}
+          hint={choice.canPay ? rangeHint : t('checkout.topUp.noProductHint')}
           selectTextOnFocus
         />
         <PaymentMethodPicker choice={choice} isCardOnly />

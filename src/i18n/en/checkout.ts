@@ -33,7 +33,7 @@ export const checkout = {
     balance: 'Balance {{amount}}',
     balanceUnknown: 'Pay from your balance',
     walletBlocked: 'On hold',
-    missing: 'You need {{amount}} more.',
+    insufficientBalance: 'Insufficient balance. You need {{amount}} more.',
   },
   cardFailure: {
     failed: 'The payment didn’t go through. Check your card and try again.',
@@ -66,7 +66,7 @@ export const checkout = {
     tickets_one: 'Your ticket is ready.',
     tickets_other: 'Your {{count}} tickets are ready.',
     topup: '{{amount}} added to your wallet.',
-    vipDeposit: 'Request sent. We’ll tell you when the club answers.',
+    vipDeposit: 'Your VIP request has been sent.',
     refundedToCard: 'Your order couldn’t be completed. We’ve refunded your card.',
     refundedToWallet: 'Your order couldn’t be completed. The money is in your wallet.',
   },
@@ -77,12 +77,13 @@ export const checkout = {
     balanceHint: 'For the bar, tickets and VIP tables',
     presets: 'Choose an amount',
     amount: 'Amount',
-    amountHint: 'Or type any amount from {{minimum}} to {{maximum}}.',
+    amountHint: 'Or type an amount from {{minimum}} to {{maximum}}.',
+    noProductHint: 'The store doesn’t offer this amount. Choose one above.',
     submit: 'Pay by card',
     offline: 'Topping up needs a connection.',
     barTitle: 'Top up at the bar',
     barMessage:
-      'Card payment isn’t available here. Show your pay code at the bar, and pay there in cash or by card.',
+      'Card payment isn’t available in the app. Show your pay code at the bar, which takes cash and cards.',
     showPayCode: 'Show pay code',
   },
   waitlist: {

@@ -23,6 +23,7 @@ export const vip = {
   note: 'Note',
   notePlaceholder: 'A birthday, your arrival time…',
   deposit: 'Deposit',
+  depositByMethod: { card: 'Deposit by card', wallet: 'Deposit from wallet' },
   depositHint: 'Refunded to your wallet if we decline',
   refundableTerms:
     'The deposit counts toward your minimum spend. Cancel before {{time}} and it goes back to your wallet.',
@@ -31,6 +32,12 @@ export const vip = {
   payAndRequest: 'Pay {{amount}} and request',
   request: 'Send request',
   offline: 'Booking a table needs a connection.',
+  discard: {
+    title: 'Discard this request?',
+    message: 'Your request and its note haven’t been sent.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   bookingsTitle: 'VIP bookings',
   bookTable: 'Book a table',
   emptyTitle: 'No VIP bookings yet',

@@ -29,7 +29,7 @@ export function VipBookingsScreen({ navigation }: Readonly<ScreenProps<'VipBooki
         query.data?.length ? (
           <>
             <OfflineNotice text={t('vip.cancel.offline')} />
-            <Button {...bookAction} isDisabled={!isOnline} />
+            <Button {...bookAction} variant="secondary" icon="add" isDisabled={!isOnline} />
           </>
         ) : undefined
       }

@@ -76,7 +76,7 @@ describe('checkout', () => {
     await renderCheckout({ responses: { 'GET /wallet': lowWallet } });
     await press(/^Fast lane/, 'radio');
     await press('Wallet, Balance €5.00', 'radio');
-    await screen.findByText('You need €21.00 more.');
+    await screen.findByText('Insufficient balance. You need €21.00 more.');
     await press('Top up');
 
     expect(await screen.findByRole('radio', { name: '€30' })).toBeChecked();

@@ -78,6 +78,14 @@ describe('booking', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Birthday');
   });
 
+  test('asks before discarding a note', async () => {
+    await renderBookVip();
+    await typeText('Note', 'Birthday');
+    await press('Back');
+
+    expect(await screen.findByText('Discard this request?')).toBeOnTheScreen();
+  });
+
   test('warns that the deposit is not refundable within 48 hours of the event', async () => {
     await renderBookVip({ route: ['BookVip', { eventId: tonightEvent.id }] });
 
