@@ -30,7 +30,7 @@ export function SignOutEverywhereRow() {
         <ConfirmDialog
           title={t('more.signOutEverywhere.title')}
           message={t('more.signOutEverywhere.message')}
-          confirmLabel={t('more.signOutEverywhere.action')}
+          confirmLabel={t('more.signOutEverywhere.confirm')}
           isDestructive
           isLoading={signOutEverywhere.isPending}
           error={signOutEverywhere.error}

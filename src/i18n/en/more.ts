@@ -36,6 +36,7 @@ export const more = {
     title: 'Sign out everywhere?',
     message:
       'Every phone is signed out, this one too, and the entry codes saved on them stop working. You get new codes when you sign in again.',
+    confirm: 'Sign out all phones',
     done: 'Signed out on every phone',
   },
   deletion: {
