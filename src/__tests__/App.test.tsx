@@ -8,7 +8,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { setSession, updateSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { getUser, laterEvent } from '@dev/fake-server/fixtures';
-import { laterTicket } from '@dev/fake-server/responses/tickets';
+import { createEventDetail } from '@dev/fake-server/responses/club';
 import { press, renderApp, restartApp, setNetworkConnected } from '@test/renderApp';
 
 const guest = getUser('guest');
@@ -41,15 +41,15 @@ describe('offline', () => {
     expect(screen.getByText('Two floors, long sets and no photos.')).toBeOnTheScreen();
   });
 
-  it('prefetches the flyer of a ticket', async () => {
+  it('prefetches the flyers of the event list', async () => {
     const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
     const flyer = { id: 'flyer', path: '/media/full.jpg', thumbnailPath: '/media/small.jpg' };
-    const ticket = { ...laterTicket, event: { ...laterEvent, flyer } };
+    const item = { event: { ...laterEvent, flyer }, sale: createEventDetail(laterEvent).sale };
 
-    await renderApp({ responses: { 'GET /tickets': { tickets: [ticket], offers: [] } } });
+    await renderApp({ responses: { 'GET /events': { items: [item] } } });
 
     await waitFor(() =>
-      expect(prefetch).toHaveBeenCalledWith('https://api.example.com/media/full.jpg', 'disk'),
+      expect(prefetch).toHaveBeenCalledWith('https://api.example.com/media/small.jpg', 'disk'),
     );
   });
 
@@ -149,7 +149,7 @@ describe('error boundary', () => {
 });
 
 describe('deep links', () => {
-  const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+  const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
 
   beforeEach(() => jest.mocked(Linking.addEventListener).mockClear());
 

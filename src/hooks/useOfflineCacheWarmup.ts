@@ -6,11 +6,14 @@ import { useApi } from '@/api/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 import { HOUR_MS } from '@/utils/time';
 
-import { createQueryOptions, useApiQuery, usePagedQuery } from './useApiQuery';
+import { createQueryOptions } from './useApiQuery';
+import { useEvents } from './useEvents';
+import { useFaq } from './useFaq';
 import { useIsOnline } from './useIsOnline';
+import { usePosts } from './usePosts';
 import { useTickets } from './useTickets';
 import { useVenues } from './useVenues';
-import { useWallet } from './useWallet';
+import { useWallet, useWalletTransactions } from './useWallet';
 
 /** Bounds the requests and the mobile data that a start costs. */
 const PREFETCHED_ITEM_COUNT = 10;
@@ -18,14 +21,16 @@ const EVENT_STALE_TIME_MS = HOUR_MS;
 
 /**
  * Observes what a guest reads offline, so that it is stored even if its screen is never opened. An
- * observed query is also refetched on reconnect and on foreground.
+ * observed query is also refetched on reconnect and on foreground. The flyers of tickets are stored
+ * with their entry codes.
  */
 export function useOfflineCacheWarmup(): void {
-  useApiQuery('/faq', {}, { isPersisted: true });
+  useFaq();
   useVenues();
   useWallet();
-  const { data: posts = [] } = usePagedQuery('/posts', {}, { isPersisted: true });
-  const { data: eventItems = [] } = usePagedQuery('/events', {}, { isPersisted: true });
+  useWalletTransactions();
+  const { data: posts = [] } = usePosts();
+  const { data: eventItems = [] } = useEvents();
   const tickets = useTickets().data?.tickets ?? [];
 
   const listedEvents = eventItems.map(({ event }) => event);
@@ -34,8 +39,7 @@ export function useOfflineCacheWarmup(): void {
     [...ticketEvents, ...listedEvents.slice(0, PREFETCHED_ITEM_COUNT)].map(({ id }) => id),
   );
   useImagePrefetch([
-    ...ticketEvents.map(({ flyer }) => flyer?.path),
-    ...[...ticketEvents, ...listedEvents].map(({ flyer }) => flyer?.thumbnailPath),
+    ...listedEvents.map(({ flyer }) => flyer?.thumbnailPath),
     ...posts.map(({ image }) => image?.thumbnailPath),
     ...posts.slice(0, PREFETCHED_ITEM_COUNT).map(({ image }) => image?.path),
   ]);

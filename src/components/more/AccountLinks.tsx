@@ -6,12 +6,12 @@ import type { VipBooking } from '@/api/schema';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useHeldEvents } from '@/hooks/useHeldEvents';
+import { useCheckIn } from '@/hooks/useCheckIn';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useVipBookings } from '@/hooks/useVipBookings';
 import { useWallet } from '@/hooks/useWallet';
-import { hasEnded, isTonight } from '@/utils/event';
-import { formatCents } from '@/utils/money';
+import { hasEnded } from '@/utils/event';
+import { formatCents, formatCount } from '@/utils/money';
 
 /** Links to what the account holds. Staff have no Wallet tab, so their wallet is listed too. */
 export function AccountLinks({ isStaff }: Readonly<{ isStaff: boolean }>) {
@@ -20,8 +20,13 @@ export function AccountLinks({ isStaff }: Readonly<{ isStaff: boolean }>) {
   const nowMs = useServerTime();
   const { data: wallet } = useWallet();
   const { data: bookings = [] } = useVipBookings();
-  const hasEntryTonight = useHeldEvents()?.some((event) => isTonight(event, nowMs));
-  const coinText = wallet && t('common.coins', { count: wallet.coinBalance });
+  const hasEntryTonight = Boolean(useCheckIn().data?.length);
+  const coinText =
+    wallet &&
+    t('wallet.coins', {
+      count: wallet.coinBalance,
+      formattedCount: formatCount(wallet.coinBalance),
+    });
   return (
     <ListGroup>
       <ListRow

@@ -43,6 +43,7 @@ interface TileProps {
 function Tile({ label, image, onPress }: Readonly<TileProps>) {
   return (
     <Touchable
+      role="button"
       label={label}
       onPress={onPress}
       flex={1}

@@ -11,6 +11,7 @@ export function ProfileRow({ user, onPress }: Readonly<{ user: User; onPress: ()
   const { t } = useTranslation();
   return (
     <Touchable
+      role="button"
       label={t('more.profileLabel', { name: user.displayName, email: user.email })}
       onPress={onPress}
       flexDirection="row"

@@ -17,6 +17,7 @@ export function SignOutButton() {
   return (
     <>
       <Touchable
+        role="button"
         label={t('common.signOut')}
         onPress={() => setIsConfirming(true)}
         flexDirection="row"

@@ -48,7 +48,9 @@ export function UpcomingReminders() {
             key={event.id}
             leading={<FlyerThumbnail event={event} width={40} />}
             title={event.title}
-            subtitle={formatDayAndTime(getReminderTimeMs(event), event.timeZone)}
+            subtitle={t('reminders.scheduledAt', {
+              time: formatDayAndTime(getReminderTimeMs(event), event.timeZone),
+            })}
             onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
           />
         ))}

@@ -8,6 +8,7 @@ export const reminders = {
   deniedMessage: 'Allow them for Nightjar in your phone’s settings to get reminders.',
   openSettings: 'Open settings',
   upcoming: 'Coming up',
+  scheduledAt: 'We’ll remind you {{time}}',
   emptyTitle: 'No reminders yet',
   emptyMessage: 'Get a ticket or book a table, and we’ll remind you on the night.',
   browseEvents: 'Browse events',

@@ -152,7 +152,7 @@ describe('permission', () => {
 });
 
 describe('tap', () => {
-  const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+  const listRouteNames = () => navigationRef.getRootState()?.routes.map(({ name }) => name);
 
   it('opens Check-in', async () => {
     const { services } = await renderApp();
