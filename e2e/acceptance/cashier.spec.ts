@@ -37,6 +37,7 @@ test('acceptance 4: a charge of 12.50 EUR lowers the balance and earns 12 coins'
 
   await cashierPhone.expectText('Charged');
   await guestPhone.expectText(/€17\.50/);
+  await guestPhone.expectText('+12 coins');
   expect(await readData(guest.api.GET('/wallet'))).toMatchObject({
     balanceCents: 1750,
     coinBalance: 12,

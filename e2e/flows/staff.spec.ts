@@ -1,7 +1,7 @@
 import { readData } from '@/api/readData';
 
 import { buyTickets, createClub } from '../support/club';
-import type { Account } from '../support/DevServer';
+import { createIdempotencyHeader, type Account } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
 import { capturePayCode, chargePayCode, enterAmount, openStaffEntry } from '../support/staff';
 
@@ -80,4 +80,29 @@ test('door staff check a guest in by name and undo it', async ({ server, openPho
   await phone.tap(/^Undo the check-in/);
   await phone.tap('Undo check-in');
   await phone.expectText('Not checked in');
+});
+
+test('a voucher is valid once, then already used', async ({ server, openPhone }) => {
+  const { admin } = await createClub(server);
+  const guest = await server.createAccount('guest', { coinBalance: 50 });
+  const reward = await readData(
+    admin.api.POST('/admin/rewards', {
+      body: { title: 'Free cloakroom', icon: 'cloakroom', coinCost: 50, isActive: true },
+    }),
+  );
+  await guest.api.POST('/rewards/{id}/redeem', {
+    params: { path: { id: reward.id }, header: createIdempotencyHeader() },
+    body: { expectedCoinCost: 50 },
+  });
+  const [voucher] = (await readData(guest.api.GET('/vouchers'))).items;
+  const phone = await openPhone(await server.createAccount('door'));
+  await openStaffEntry(phone, 'Vouchers');
+  const guestPhone = await openPhone(guest);
+  await guestPhone.openScreen('Voucher', { voucher: voucher! });
+
+  await phone.showToCamera(await guestPhone.captureQrCode('Voucher code'));
+  await phone.expectText('Valid');
+
+  await phone.tap('Scan next');
+  await phone.expectText('Already used');
 });

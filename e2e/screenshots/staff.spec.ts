@@ -25,7 +25,8 @@ test('door', async ({ server, openPhone }) => {
   await saveScreenshotWithText(phone, 'No upcoming events', 'door-empty');
 
   await createClub(server, { startsInMs: 7 * DAY_MS });
-  await phone.tap('Check again');
+  await phone.start();
+  await openStaffEntry(phone, 'Door');
   await saveScreenshotWithText(phone, 'No event tonight', 'door-no-event-tonight');
 
   const club = await createClub(server);
