@@ -1,7 +1,10 @@
 import { openAdminHome, saveEditor } from '../support/admin';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance 1: a guest sees the event that an admin creates in an empty database', async ({ server, openPhone }) => {
+test('acceptance 1: a guest sees the event that an admin creates in an empty database', async ({
+  server,
+  openPhone,
+}) => {
   const guest = await openPhone(await server.createAccount('guest'));
   await guest.tap('Events', 'tab');
   const admin = await openPhone(await server.createAccount('admin'));
@@ -22,6 +25,8 @@ test('acceptance 1: a guest sees the event that an admin creates in an empty dat
   await expect(async () => {
     await guest.start();
     await guest.tap('Events', 'tab');
-    await expect(guest.findControl(/^Slow Eclipse, .*Nightjar Club, €18\.00/)).toBeVisible({ timeout: 3000 });
+    await expect(guest.findControl(/^Slow Eclipse, .*Nightjar Club, €18\.00/)).toBeVisible({
+      timeout: 3000,
+    });
   }).toPass({ timeout: 30_000 }); // A restart reuses a stored list for as long as that is fresh.
 });

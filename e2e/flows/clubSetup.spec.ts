@@ -1,7 +1,14 @@
 import { readData } from '@/api/readData';
 import { DAY_MS } from '@/utils/time';
 
-import { chooseImage, deleteRow, fillFields, openAdminHome, saveEditor, selectOption } from '../support/admin';
+import {
+  chooseImage,
+  deleteRow,
+  fillFields,
+  openAdminHome,
+  saveEditor,
+  selectOption,
+} from '../support/admin';
 import { buyTickets, createClub } from '../support/club';
 import { expect, test as baseTest } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -68,7 +75,11 @@ test('club setup: venues and VIP areas', async ({ admin, openGuestPhone }) => {
   await expect(guest.findText('Cellar')).toBeHidden();
 });
 
-test('club setup: an event with a flyer, in the venue’s zone', async ({ server, admin, openGuestPhone }) => {
+test('club setup: an event with a flyer, in the venue’s zone', async ({
+  server,
+  admin,
+  openGuestPhone,
+}) => {
   await startFirstEvent(admin);
   await chooseImage(admin, 'flyer-slow-eclipse');
   await admin.pickDate('Date', `${NEXT_YEAR}-06-12`);
@@ -95,7 +106,10 @@ test('club setup: an event with a flyer, in the venue’s zone', async ({ server
   ]);
 });
 
-test('club setup: ticket types, whose price survives a second save', async ({ admin, openGuestPhone }) => {
+test('club setup: ticket types, whose price survives a second save', async ({
+  admin,
+  openGuestPhone,
+}) => {
   await startFirstEvent(admin);
   await saveEditor(admin, { Title: 'Slow Eclipse' }, 'Save as draft');
   for (const [name, price] of Object.entries({ Comma: '8,50', Point: '8.50', Mistake: '1' })) {
@@ -149,7 +163,9 @@ test('club setup: DJs and their sets', async ({ admin, openGuestPhone }) => {
 
   const guest = await openGuestPhone();
   await guest.openScreen('DjProgram');
-  await expect(guest.findControl(/^Ilka Varnay, Main floor/)).toHaveAccessibleName(/01:00 to 04:00/);
+  await expect(guest.findControl(/^Ilka Varnay, Main floor/)).toHaveAccessibleName(
+    /01:00 to 04:00/,
+  );
   await guest.openScreen('DjList');
   await guest.expectText('Ilka Varnay');
   await expect(guest.findText('Odo Marrow')).toBeHidden();
@@ -183,7 +199,10 @@ test('club setup: posts and an ordered FAQ', async ({ admin, openGuestPhone }) =
   await guest.expectText('A new sound system');
   await expect(guest.findText('Mistake')).toBeHidden();
   await guest.openScreen('Faq');
-  await expect(guest.findText(/^(Age limit|Is there a dress code|Mistake)\?$/)).toHaveText(['Age limit?', 'Is there a dress code?']);
+  await expect(guest.findText(/^(Age limit|Is there a dress code|Mistake)\?$/)).toHaveText([
+    'Age limit?',
+    'Is there a dress code?',
+  ]);
 });
 
 test('club setup: rewards and game rounds', async ({ admin, openGuestPhone }) => {
@@ -202,12 +221,15 @@ test('club setup: rewards and game rounds', async ({ admin, openGuestPhone }) =>
   await saveEditor(admin, { 'Prize in coins': '10' });
   await admin.tap(/^10 coins, Open/);
   await admin.tap('End round now');
-  await admin.tap('End round now');
-  await deleteRow(admin, /^10 coins, Ended/);
+  await admin.tap('End round');
   await admin.tap('New round');
   await saveEditor(admin, { 'Prize in coins': '100', Code: '0420' });
   await admin.tap(/^100 coins/);
   await saveEditor(admin, { 'Prize in coins': '275' });
+  await admin.tap('New round');
+  await saveEditor(admin, { 'Prize in coins': '50' });
+  await deleteRow(admin, /^50 coins, Scheduled/);
+  await expect(admin.findControl(/^10 coins, Ended/)).toBeVisible();
 
   const guest = await openGuestPhone();
   await guest.openScreen('Bonus');
@@ -217,7 +239,10 @@ test('club setup: rewards and game rounds', async ({ admin, openGuestPhone }) =>
   await guest.expectText(/275/);
 });
 
-test('admin: a ticket type with sales is not deleted, and its sale is ended instead', async ({ server, openPhone }) => {
+test('admin: a ticket type with sales is not deleted, and its sale is ended instead', async ({
+  server,
+  openPhone,
+}) => {
   const club = await createClub(server, { startsInMs: DAY_MS });
   await buyTickets(await server.createAccount('guest', { balanceCents: 5000 }), club);
   const admin = await openPhone(club.admin);
@@ -229,7 +254,7 @@ test('admin: a ticket type with sales is not deleted, and its sale is ended inst
   await admin.expectText('This ticket type has sales. End its sale instead.');
   await admin.tap('Cancel');
   await admin.tap('End sale now');
-  await admin.tap('End sale now');
+  await admin.tap('End sale');
 
   await expect(admin.findControl(/^General admission, Sale ended/)).toBeVisible();
 });

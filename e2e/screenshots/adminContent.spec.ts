@@ -62,7 +62,9 @@ test('admin content states', async ({ server, openPhone }) => {
   await phone.page.route('**/admin/rewards', () => {});
   await phone.openScreen('AdminRewards');
   await phone.saveScreenshot('admin-list-loading');
-  await phone.page.route('**/admin/vip-areas', (route) => route.fulfill({ status: 400, headers: { 'Access-Control-Allow-Origin': '*' } }));
+  await phone.page.route('**/admin/vip-areas', (route) =>
+    route.fulfill({ status: 400, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await phone.openScreen('AdminVipAreas');
   await phone.expectText('We couldn’t load this');
   await phone.saveScreenshot('admin-list-error');
@@ -95,7 +97,10 @@ test('admin content states', async ({ server, openPhone }) => {
   await phone.openScreen('AdminVenues');
   await phone.tap(/^Nightjar Club/);
   const { id, version, ...venue } = (await readData(account.api.GET('/venues')))[0]!;
-  await account.api.PUT('/admin/venues/{id}', { params: { path: { id }, query: { version } }, body: { ...venue, hours: 'Fridays' } });
+  await account.api.PUT('/admin/venues/{id}', {
+    params: { path: { id }, query: { version } },
+    body: { ...venue, hours: 'Fridays' },
+  });
   await phone.type('Name', 'Nightjar');
   await phone.tap('Save');
   await phone.findControl('Overwrite with mine').waitFor();

@@ -7,12 +7,19 @@ export async function openAdminHome(phone: Phone): Promise<void> {
   await phone.tap(/^Manage the club/);
 }
 
-export async function fillFields(phone: Phone, textsByLabel: Record<string, string>): Promise<void> {
+export async function fillFields(
+  phone: Phone,
+  textsByLabel: Record<string, string>,
+): Promise<void> {
   for (const [label, text] of Object.entries(textsByLabel)) await phone.type(label, text);
 }
 
 /** Fills an open editor, saves it and waits until it has closed. */
-export async function saveEditor(phone: Phone, textsByLabel: Record<string, string> = {}, saveLabel = 'Save'): Promise<void> {
+export async function saveEditor(
+  phone: Phone,
+  textsByLabel: Record<string, string> = {},
+  saveLabel = 'Save',
+): Promise<void> {
   await fillFields(phone, textsByLabel);
   await phone.tap(saveLabel);
   await expect(phone.findControl(saveLabel)).toBeHidden();

@@ -53,6 +53,8 @@ export function useEditor<
   const form = useSchemaForm(schema, createValues(entity), save.error);
   const imageUpload = useImageUpload();
   const [isAwaitingUpload, setIsAwaitingUpload] = useState(false);
+  // An overwrite repeats the refused save, with the same overrides.
+  const [latestOverrides, setLatestOverrides] = useState<Partial<Input>>();
   const guard = useDiscardGuard(form.formState.isDirty || imageUpload.pendingImage !== null);
 
   const getLabel = (name: string) => t(`adminContent.fields.${name as FieldName}`);
@@ -66,6 +68,7 @@ export function useEditor<
   async function submitForm(baseEntity: Entity | undefined, overrides?: Partial<Input>) {
     Keyboard.dismiss();
     clearConflict();
+    setLatestOverrides(overrides);
     setIsAwaitingUpload(true);
     const isUploaded = await imageUpload.waitForUpload();
     if (isUploaded) {
@@ -92,7 +95,7 @@ export function useEditor<
         .filter((name) => JSON.stringify(latestValues[name]) !== JSON.stringify(baseValues[name]))
         .map(getLabel),
       onClose: clearConflict,
-      onOverwrite: () => void submitForm(latestEntity),
+      onOverwrite: () => void submitForm(latestEntity, latestOverrides),
       onLoad() {
         clearConflict();
         save.reset();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
@@ -8,14 +9,22 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { resolveWallClock } from '@/utils/schedule';
 import { DAY_MS, toWallClock } from '@/utils/time';
 
+import { createPastInstant } from './createPastInstant';
 import { COIN_RANGE, createChoiceRule } from './rules';
 import { useEditor } from './useEditor';
 
 const DEFAULT_DURATION_MS = 7 * DAY_MS;
 
-export function useRoundEditor(entity: AdminCodeRound | undefined, timeZone: string) {
+/** Rounds cannot overlap, so a new one starts at `previousEndsAt`, or else now. */
+export function useRoundEditor(
+  entity: AdminCodeRound | undefined,
+  timeZone: string,
+  previousEndsAt?: string,
+) {
   const { t } = useTranslation();
   const nowMs = useServerTime();
+  const [defaultStartsAt] = useState(() => previousEndsAt ?? createPastInstant());
+  const defaultEndMs = Date.parse(defaultStartsAt) + DEFAULT_DURATION_MS;
   return useEditor({
     resource: roundResource,
     entity,
@@ -40,13 +49,13 @@ export function useRoundEditor(entity: AdminCodeRound | undefined, timeZone: str
     }),
     createValues: (round) => ({
       prizeCoins: String(round?.prizeCoins ?? ''),
-      startsAt: toWallClock(round?.startsAt ?? nowMs, timeZone),
-      endsAt: toWallClock(round?.endsAt ?? nowMs + DEFAULT_DURATION_MS, timeZone),
+      startsAt: toWallClock(round?.startsAt ?? defaultStartsAt, timeZone),
+      endsAt: toWallClock(round?.endsAt ?? defaultEndMs, timeZone),
       secretCode: '',
     }),
     createInput: ({ prizeCoins, startsAt, endsAt, secretCode }, round) => ({
       prizeCoins,
-      startsAt: resolveWallClock(startsAt, timeZone, round?.startsAt),
+      startsAt: resolveWallClock(startsAt, timeZone, round?.startsAt ?? defaultStartsAt),
       endsAt: resolveWallClock(endsAt, timeZone, round?.endsAt),
       secretCode: secretCode || undefined,
     }),

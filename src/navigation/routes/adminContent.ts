@@ -53,7 +53,7 @@ export type AdminContentRoutes = {
   FaqEntryEditor: { entry?: FaqEntry; categories: string[] };
   VipAreaEditor: { area: VipArea } | undefined;
   RewardEditor: { reward: Reward } | undefined;
-  RoundEditor: { round?: AdminCodeRound; timeZone: string };
+  RoundEditor: { round?: AdminCodeRound; timeZone: string; previousEndsAt?: string };
 };
 
 export const adminContentScreens: ScreenMap<AdminContentRoutes> = {

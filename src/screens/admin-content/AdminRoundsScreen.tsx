@@ -18,13 +18,16 @@ export function AdminRoundsScreen({ navigation }: Readonly<ScreenProps<'AdminRou
   const { t } = useTranslation();
   const rounds = useAdminRounds();
   const timeZone = useClubTimeZone();
+  const previousEndsAt = rounds.data?.find(
+    ({ status }) => status === 'scheduled' || status === 'open',
+  )?.endsAt;
   return (
     <EntityList
       entityName="round"
       icon="lock"
       query={rounds}
       items={rounds.data}
-      onAdd={() => navigation.navigate('RoundEditor', { timeZone })}
+      onAdd={() => navigation.navigate('RoundEditor', { timeZone, previousEndsAt })}
       renderItem={(round) => (
         <EntityRow
           leading={<IconCircle name={appearanceByStatus[round.status].icon} color="coin" />}

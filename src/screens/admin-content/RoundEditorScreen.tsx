@@ -15,8 +15,8 @@ import { formatZoneCity } from '@/utils/timeZones';
 
 export function RoundEditorScreen({ route }: Readonly<ScreenProps<'RoundEditor'>>) {
   const { t } = useTranslation();
-  const { round, timeZone } = route.params;
-  const editor = useRoundEditor(round, timeZone);
+  const { round, timeZone, previousEndsAt } = route.params;
+  const editor = useRoundEditor(round, timeZone, previousEndsAt);
   const { getFieldProps } = editor;
   const isClosed = round?.status === 'cracked' || round?.status === 'ended';
   const hasGuesses = Boolean(round?.guessCount);
@@ -37,6 +37,7 @@ export function RoundEditorScreen({ route }: Readonly<ScreenProps<'RoundEditor'>
             icon="timer-off"
             label={t('adminContent.round.end')}
             message={t('adminContent.round.endMessage')}
+            confirmLabel={t('adminContent.round.endConfirm')}
             onConfirm={(closeDialog) => {
               closeDialog();
               editor.saveWith({

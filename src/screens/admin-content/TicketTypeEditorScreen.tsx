@@ -36,6 +36,7 @@ export function TicketTypeEditorScreen({ route }: Readonly<ScreenProps<'TicketTy
             icon="timer-off"
             label={t('adminContent.ticketType.end')}
             message={t('adminContent.ticketType.endMessage')}
+            confirmLabel={t('adminContent.ticketType.endConfirm')}
             onConfirm={(closeDialog) => {
               closeDialog();
               editor.saveWith({ saleEndsAt: createPastInstant(ticketType.saleStartsAt) });

@@ -1,8 +1,18 @@
 import { groupByCategory, moveCategory, moveEntry } from '../faqOrder';
 
-const createEntry = (id: string, category: string) => ({ id, category, version: 1, question: id, answer: id });
+const createEntry = (id: string, category: string) => ({
+  id,
+  category,
+  version: 1,
+  question: id,
+  answer: id,
+});
 
-const groups = groupByCategory([createEntry('age', 'Entry'), createEntry('cash', 'Paying'), createEntry('queue', 'Entry')]);
+const groups = groupByCategory([
+  createEntry('age', 'Entry'),
+  createEntry('cash', 'Paying'),
+  createEntry('queue', 'Entry'),
+]);
 
 describe('FAQ order', () => {
   it('moves an entry inside its category', () => {

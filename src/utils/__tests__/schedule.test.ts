@@ -1,7 +1,15 @@
 import { findNextSaturday, parseClockTime, resolveNight, resolveWallClock } from '../schedule';
 
 describe('parseClockTime', () => {
-  it.each([['23:30', '23:30'], ['23.30', '23:30'], ['2330', '23:30'], ['930', '09:30'], ['130', '01:30'], [' 6 ', '06:00'], ['24', '00:00']])('reads "%s" as %s', (text, expectedTime) => {
+  it.each([
+    ['23:30', '23:30'],
+    ['23.30', '23:30'],
+    ['2330', '23:30'],
+    ['930', '09:30'],
+    ['130', '01:30'],
+    [' 6 ', '06:00'],
+    ['24', '00:00'],
+  ])('reads "%s" as %s', (text, expectedTime) => {
     expect(parseClockTime(text)).toBe(expectedTime);
   });
 
@@ -24,14 +32,22 @@ describe('resolveNight', () => {
   it('follows a clock change during the night', () => {
     const times = { date: '2027-03-27', doorsTime: '23:00', startTime: '23:00', endTime: '06:00' };
 
-    expect(resolveNight(times, 'Europe/Berlin')).toMatchObject({ startsAt: '2027-03-27T22:00:00.000Z', endsAt: '2027-03-28T04:00:00.000Z' });
+    expect(resolveNight(times, 'Europe/Berlin')).toMatchObject({
+      startsAt: '2027-03-27T22:00:00.000Z',
+      endsAt: '2027-03-28T04:00:00.000Z',
+    });
   });
 });
 
 describe('resolveWallClock', () => {
-  it.each(['2027-10-31T00:30:00Z', '2027-10-31T01:30:00Z'])('keeps the saved %s in the repeated hour', (savedInstant) => {
-    expect(resolveWallClock('2027-10-31T02:30', 'Europe/Berlin', savedInstant)).toBe(savedInstant);
-  });
+  it.each(['2027-10-31T00:30:00Z', '2027-10-31T01:30:00Z'])(
+    'keeps the saved %s in the repeated hour',
+    (savedInstant) => {
+      expect(resolveWallClock('2027-10-31T02:30', 'Europe/Berlin', savedInstant)).toBe(
+        savedInstant,
+      );
+    },
+  );
 });
 
 describe('findNextSaturday', () => {

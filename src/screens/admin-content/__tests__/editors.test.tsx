@@ -6,7 +6,8 @@ import { draftEvent, generalAdmission } from '@dev/fake-server/responses/adminCo
 import { Refusal } from '@dev/fake-server/types';
 import { press, renderApp, setNetworkConnected, typeText } from '@test/renderApp';
 
-const openVenueEditor = () => renderApp({ user: 'admin', route: ['VenueEditor', { venue: clubVenue }] });
+const openVenueEditor = () =>
+  renderApp({ user: 'admin', route: ['VenueEditor', { venue: clubVenue }] });
 
 describe('unsaved changes', () => {
   it('asks before a system back action discards them', async () => {
@@ -53,7 +54,8 @@ describe('edit conflict', () => {
     const otherVersion = { ...clubVenue, version: 2, address: 'Neue Gasse 1' };
     server.setResponses({
       'GET /venues': [otherVersion],
-      'PUT /admin/venues/{id}': ({ query }) => (query.version === '2' ? otherVersion : new Refusal('EDIT_CONFLICT')),
+      'PUT /admin/venues/{id}': ({ query }) =>
+        query.version === '2' ? otherVersion : new Refusal('EDIT_CONFLICT'),
     });
     await typeText('Name', 'Nightjar');
     await press('Save');
@@ -73,7 +75,10 @@ describe('edit conflict', () => {
     await press('Save');
 
     await screen.findByText('They changed: Address.');
-    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({ query: { version: '1' }, body: { name: 'Nightjar' } });
+    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({
+      query: { version: '1' },
+      body: { name: 'Nightjar' },
+    });
   });
 
   it('overwrites the other version on request', async () => {
@@ -82,7 +87,10 @@ describe('edit conflict', () => {
     await press('Overwrite with mine');
 
     await screen.findByText('Saved');
-    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({ query: { version: '2' }, body: { name: 'Nightjar', address: clubVenue.address } });
+    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({
+      query: { version: '2' },
+      body: { name: 'Nightjar', address: clubVenue.address },
+    });
   });
 
   it('continues from the other version on request', async () => {
@@ -92,19 +100,49 @@ describe('edit conflict', () => {
     await press('Save');
 
     await screen.findByText('Saved');
-    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({ query: { version: '2' }, body: { name: clubVenue.name, address: 'Neue Gasse 1' } });
+    expect(server.listRequests('PUT /admin/venues/{id}')[1]).toMatchObject({
+      query: { version: '2' },
+      body: { name: clubVenue.name, address: 'Neue Gasse 1' },
+    });
   });
 });
 
 describe('ticket type', () => {
   it.each(['8,50', '8.50'])('saves the price %s as 850 cents', async (price) => {
-    const { server } = await renderApp({ user: 'admin', route: ['TicketTypeEditor', { event: laterEvent, ticketType: generalAdmission }] });
+    const { server } = await renderApp({
+      user: 'admin',
+      route: ['TicketTypeEditor', { event: laterEvent, ticketType: generalAdmission }],
+    });
 
     await typeText('Price', price);
     await press('Save');
 
     await screen.findByText('Saved');
-    expect(server.listRequests('PUT /admin/ticket-types/{id}')[0]?.body).toMatchObject({ priceCents: 850 });
+    expect(server.listRequests('PUT /admin/ticket-types/{id}')[0]?.body).toMatchObject({
+      priceCents: 850,
+    });
+  });
+
+  it('still ends the sale when that has to overwrite another version', async () => {
+    const otherVersion = { ...generalAdmission, version: 2 };
+    const { server } = await renderApp({
+      user: 'admin',
+      route: ['TicketTypeEditor', { event: laterEvent, ticketType: generalAdmission }],
+      responses: {
+        'GET /admin/events/{id}': { ...draftEvent, ticketTypes: [otherVersion] },
+        'PUT /admin/ticket-types/{id}': ({ query }) =>
+          query.version === '2' ? otherVersion : new Refusal('EDIT_CONFLICT'),
+      },
+    });
+
+    await press('End sale now');
+    await press('End sale');
+    await press('Overwrite with mine');
+
+    await screen.findByText('Saved');
+    expect(server.listRequests('PUT /admin/ticket-types/{id}')[1]?.body).toHaveProperty(
+      'saleEndsAt',
+    );
   });
 });
 
@@ -124,8 +162,16 @@ describe('event times', () => {
   });
 
   it('refuses a set outside the night', async () => {
-    const event = { ...draftEvent.event, doorsAt: '2030-06-15T20:30:00Z', startsAt: '2030-06-15T21:00:00Z', endsAt: '2030-06-16T04:00:00Z' };
-    await renderApp({ user: 'admin', route: ['SlotEditor', { adminEvent: { ...draftEvent, event, slots: [] } }] });
+    const event = {
+      ...draftEvent.event,
+      doorsAt: '2030-06-15T20:30:00Z',
+      startsAt: '2030-06-15T21:00:00Z',
+      endsAt: '2030-06-16T04:00:00Z',
+    };
+    await renderApp({
+      user: 'admin',
+      route: ['SlotEditor', { adminEvent: { ...draftEvent, event, slots: [] } }],
+    });
 
     await typeText('End', '7');
     await press('Save');
