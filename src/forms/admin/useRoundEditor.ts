@@ -15,7 +15,12 @@ import { useEditor } from './useEditor';
 
 const DEFAULT_DURATION_MS = 7 * DAY_MS;
 
-/** Rounds cannot overlap, so a new one starts at `previousEndsAt`, or else now. */
+/** Rounds cannot overlap, so a new one starts now, but not before `previousEndsAt`. */
+function selectDefaultStart(previousEndsAt: string | undefined): string {
+  const now = createPastInstant();
+  return previousEndsAt && Date.parse(previousEndsAt) > Date.parse(now) ? previousEndsAt : now;
+}
+
 export function useRoundEditor(
   entity: AdminCodeRound | undefined,
   timeZone: string,
@@ -23,7 +28,7 @@ export function useRoundEditor(
 ) {
   const { t } = useTranslation();
   const nowMs = useServerTime();
-  const [defaultStartsAt] = useState(() => previousEndsAt ?? createPastInstant());
+  const [defaultStartsAt] = useState(() => selectDefaultStart(previousEndsAt));
   const defaultEndMs = Date.parse(defaultStartsAt) + DEFAULT_DURATION_MS;
   return useEditor({
     resource: roundResource,

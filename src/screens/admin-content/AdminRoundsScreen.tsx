@@ -18,9 +18,8 @@ export function AdminRoundsScreen({ navigation }: Readonly<ScreenProps<'AdminRou
   const { t } = useTranslation();
   const rounds = useAdminRounds();
   const timeZone = useClubTimeZone();
-  const previousEndsAt = rounds.data?.find(
-    ({ status }) => status === 'scheduled' || status === 'open',
-  )?.endsAt;
+  // A cracked round no longer occupies its period.
+  const previousEndsAt = rounds.data?.find(({ status }) => status !== 'cracked')?.endsAt;
   return (
     <EntityList
       entityName="round"
