@@ -58,7 +58,7 @@ test('live updates: a charged guest sees the receipt and the new balance', async
   });
 
   await phone.expectText('Paid €12.50');
-  await phone.expectText('Nightjar Club · €17.50 in your wallet');
+  await phone.expectText('Nightjar Club · Balance €17.50');
 });
 
 test('live updates: a phone that was offline catches up', async ({ server, openPhone }) => {
