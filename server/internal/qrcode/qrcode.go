@@ -8,6 +8,7 @@ import (
 	"crypto/sha256"
 	"encoding/base64"
 	"encoding/hex"
+	"fmt"
 	"regexp"
 	"strconv"
 	"strings"
@@ -75,16 +76,17 @@ func NewSigner(key []byte) *Signer {
 
 // Sign returns the payload that is valid for 60 s from timestamp.
 func (s *Signer) Sign(subject Subject, secret []byte, timestamp time.Time) string {
-	return formatSignedText(subject, timestamp) + "." + s.computeMAC(subject, secret, timestamp)
+	return fmt.Sprintf("%s.%d.%s", formatPrefix(subject), timestamp.Unix(), s.newMACFunction(subject, secret)(timestamp))
 }
 
 // SignSeries returns the payloads that cover start to end, and at most 24 hours of them.
 func (s *Signer) SignSeries(subject Subject, secret []byte, start, end time.Time) api.QRPayloadSeries {
 	firstTimestamp := start.Truncate(RotationInterval)
 	duration := min(end.Sub(firstTimestamp), maximumSeriesDuration)
+	computeMAC := s.newMACFunction(subject, secret)
 	var macs strings.Builder
 	for offset := time.Duration(0); offset < duration; offset += RotationInterval {
-		macs.WriteString(s.computeMAC(subject, secret, firstTimestamp.Add(offset)))
+		macs.WriteString(computeMAC(firstTimestamp.Add(offset)))
 	}
 	return api.QRPayloadSeries{
 		Prefix:         formatPrefix(subject),
@@ -113,7 +115,8 @@ func Parse(text string) (Payload, error) {
 
 // Verify returns ErrInvalid for a wrong HMAC, and ErrExpired for a payload that is not valid at now.
 func (s *Signer) Verify(payload Payload, secret []byte, now time.Time) error {
-	if !hmac.Equal([]byte(payload.mac), []byte(s.computeMAC(payload.Subject, secret, payload.Timestamp))) {
+	computeMAC := s.newMACFunction(payload.Subject, secret)
+	if !hmac.Equal([]byte(payload.mac), []byte(computeMAC(payload.Timestamp))) {
 		return ErrInvalid
 	}
 	if payloadAge := now.Sub(payload.Timestamp); payloadAge < -earlyTolerance || payloadAge > lifetime {
@@ -122,15 +125,17 @@ func (s *Signer) Verify(payload Payload, secret []byte, now time.Time) error {
 	return nil
 }
 
-func (s *Signer) computeMAC(subject Subject, secret []byte, timestamp time.Time) string {
-	mac := hmac.New(sha256.New, s.key)
-	mac.Write([]byte(formatSignedText(subject, timestamp) + "."))
-	mac.Write(secret)
-	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil)[:macByteCount])
-}
-
-func formatSignedText(subject Subject, timestamp time.Time) string {
-	return formatPrefix(subject) + "." + strconv.FormatInt(timestamp.Unix(), 10)
+// newMACFunction returns the function that computes a subject's HMAC at a timestamp. A series calls
+// it thousands of times, so the key is set up only once.
+func (s *Signer) newMACFunction(subject Subject, secret []byte) func(timestamp time.Time) string {
+	mac, prefix := hmac.New(sha256.New, s.key), formatPrefix(subject)
+	var buffer []byte
+	return func(timestamp time.Time) string {
+		mac.Reset()
+		buffer = fmt.Appendf(buffer[:0], "%s.%d.%s", prefix, timestamp.Unix(), secret)
+		mac.Write(buffer)
+		return base64.RawURLEncoding.EncodeToString(mac.Sum(buffer[:0])[:macByteCount])
+	}
 }
 
 func formatPrefix(subject Subject) string {
