@@ -151,6 +151,30 @@ export class Phone {
     );
   }
 
+  /** Doubles the text that is on screen now, up to the 36 px at which the Text component stops. A browser has no font scale. */
+  async enlargeText(): Promise<void> {
+    await this.page.evaluate(() => {
+      const texts = [
+        ...document.querySelectorAll<HTMLElement>(
+          '[dir]:not([aria-hidden], [role="tablist"] *), [dir="auto"] > span, input, textarea',
+        ),
+      ];
+      const styles = texts.map((text) => {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        const scale = Math.min(2, Math.max(1, 36 / parseFloat(fontSize)));
+        return {
+          fontSize: `${parseFloat(fontSize) * scale}px`,
+          lineHeight: `${parseFloat(lineHeight) * scale}px`,
+        };
+      });
+      texts.forEach((text, index) => {
+        if (text.dataset.isEnlarged) return;
+        Object.assign(text.style, styles[index]);
+        text.dataset.isEnlarged = 'true';
+      });
+    });
+  }
+
   /** Writes screenshots/`name`.png once the images have loaded. */
   async saveScreenshot(name: string): Promise<void> {
     await this.page.waitForFunction(() =>
