@@ -1,6 +1,4 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
-import { useEffect } from 'react';
 
 import { useAccountStorage, useApi } from '@/api/AccountContext';
 import {
@@ -11,12 +9,11 @@ import {
   replaceEntryCodeIndex,
   saveEntryCodes,
 } from '@/api/entryCodes';
-import { useServices } from '@/services/ServicesContext';
 import { listEntries, type Entry } from '@/utils/entries';
 
 import { useBookedEvents } from './useCheckIn';
 import { getStoredEntryCodesKey } from './useEntryCode';
-import { useIsOnline } from './useIsOnline';
+import { useImagePrefetch } from './useImagePrefetch';
 
 /** At up to 64 KB each, this many fit beside the query cache in Android's 6 MB of AsyncStorage. */
 export const MAXIMUM_STORED_ENTRY_COUNT = 50;
@@ -26,7 +23,9 @@ export function useEntryCodePrefetch(): void {
   const { data: bookedEvents, isComplete } = useBookedEvents();
   const entries = bookedEvents && listEntries(bookedEvents).slice(0, MAXIMUM_STORED_ENTRY_COUNT);
   useCodePrefetch(entries, isComplete);
-  useFlyerPrefetch(entries ?? []);
+  useImagePrefetch(
+    entries?.flatMap(({ event: { flyer } }) => [flyer?.thumbnailPath, flyer?.path]) ?? [],
+  );
 }
 
 /** While `isComplete` is false, `entries` may lack some that the guest holds, so nothing is deleted. */
@@ -71,20 +70,4 @@ function useCodePrefetch(entries: Entry[] | undefined, isComplete: boolean): voi
     retry: true,
     gcTime: 0,
   });
-}
-
-function useFlyerPrefetch(entries: Entry[]): void {
-  const { apiUrl, crashReporter } = useServices();
-  const isOnline = useIsOnline();
-  const paths = entries.flatMap(({ event: { flyer } }) =>
-    flyer ? [flyer.thumbnailPath, flyer.path] : [],
-  );
-  // A string keeps its identity between renders, which an array does not.
-  const joinedPaths = [...new Set(paths)].join(' ');
-
-  useEffect(() => {
-    if (!isOnline || !joinedPaths) return;
-    const urls = joinedPaths.split(' ').map((path) => apiUrl + path);
-    Image.prefetch(urls, 'disk').catch(crashReporter.reportError);
-  }, [apiUrl, crashReporter, isOnline, joinedPaths]);
 }

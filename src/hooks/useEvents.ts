@@ -1,10 +1,12 @@
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
+import { useApi } from '@/api/AccountContext';
+import type { ApiClient } from '@/api/client';
 import type { EventListItem, EventPage } from '@/api/schema';
 import { hasEnded } from '@/utils/event';
 import { isFilterActive, matchesEventFilter, type EventFilter } from '@/utils/eventFilter';
 
-import { useApiQuery, usePagedQuery } from './useApiQuery';
+import { createQueryOptions, usePagedQuery } from './useApiQuery';
 import { useIsOnline } from './useIsOnline';
 import { useServerTime } from './useServerTime';
 
@@ -45,13 +47,15 @@ export function useEvents(filter: EventFilter = {}) {
   };
 }
 
+export const createEventQueryOptions = (api: ApiClient, id: string) =>
+  createQueryOptions(api, '/events/{id}', { path: { id } }, { isPersisted: true });
+
 /** Reads an event with its ticket types and DJ program. It waits while `eventId` is undefined. */
 export function useEvent(eventId: string | undefined) {
-  return useApiQuery(
-    '/events/{id}',
-    { path: { id: eventId ?? '' } },
-    { isPersisted: true, enabled: Boolean(eventId) },
-  );
+  return useQuery({
+    ...createEventQueryOptions(useApi(), eventId ?? ''),
+    enabled: Boolean(eventId),
+  });
 }
 
 /** Returns the event's item from any loaded list, without a request. */

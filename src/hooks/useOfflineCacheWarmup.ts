@@ -1,14 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { useApi } from '@/api/AccountContext';
-import { useServices } from '@/services/ServicesContext';
 import { HOUR_MS } from '@/utils/time';
 
-import { createQueryOptions } from './useApiQuery';
-import { useEvents } from './useEvents';
+import { createEventQueryOptions, useEvents } from './useEvents';
 import { useFaq } from './useFaq';
+import { useImagePrefetch } from './useImagePrefetch';
 import { useIsOnline } from './useIsOnline';
 import { usePosts } from './usePosts';
 import { useTickets } from './useTickets';
@@ -45,33 +43,19 @@ export function useOfflineCacheWarmup(): void {
   ]);
 }
 
-/** Joins the distinct values, so that an effect runs again only when they change. */
-const joinValues = (values: (string | undefined)[]) =>
-  Array.from(new Set(values)).filter(Boolean).join(' ');
-
 function useEventPrefetch(eventIds: string[]): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const joinedIds = joinValues(eventIds);
+  // A string keeps its identity between renders, which an array does not.
+  const joinedIds = [...new Set(eventIds)].join(' ');
   useEffect(() => {
     if (!isOnline || !joinedIds) return;
     for (const id of joinedIds.split(' ')) {
-      const options = { isPersisted: true, staleTime: EVENT_STALE_TIME_MS };
-      void queryClient.prefetchQuery(
-        createQueryOptions(api, '/events/{id}', { path: { id } }, options),
-      );
+      void queryClient.prefetchQuery({
+        ...createEventQueryOptions(api, id),
+        staleTime: EVENT_STALE_TIME_MS,
+      });
     }
   }, [api, queryClient, isOnline, joinedIds]);
-}
-
-function useImagePrefetch(paths: (string | undefined)[]): void {
-  const { apiUrl } = useServices();
-  const isOnline = useIsOnline();
-  const joinedPaths = joinValues(paths);
-  useEffect(() => {
-    if (!isOnline || !joinedPaths) return;
-    // A failed image resolves with false, and is tried again on the next reconnect.
-    for (const path of joinedPaths.split(' ')) void Image.prefetch(apiUrl + path, 'disk');
-  }, [apiUrl, isOnline, joinedPaths]);
 }
