@@ -84,10 +84,13 @@ describe('Event detail', () => {
     expect(screen.getByRole('button', { name: 'Get tickets' })).toBeDisabled();
   });
 
-  it('offers the waiting list for a sold-out type', async () => {
-    await renderDetail();
+  it('joins the waiting list from a sold-out row', async () => {
+    const { server } = await renderDetail();
 
-    expect(await screen.findByRole('button', { name: /waiting list/i })).toBeOnTheScreen();
+    await press(/Sold out, Join waiting list$/);
+
+    await screen.findByText('We’ll tell you as soon as tickets come back.');
+    expect(server.listRequests('POST /ticket-types/{id}/waitlist')).toHaveLength(1);
   });
 
   it('sells nothing for a cancelled event', async () => {
