@@ -1,8 +1,10 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import type { ProfileInput, User } from '@/api/schema';
 import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { DetailRow, ListGroup } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { YStack } from '@/components/ui/Stack';
@@ -10,6 +12,7 @@ import { FormDateField } from '@/forms/fields/FormDateField';
 import { FormTextField } from '@/forms/fields/FormTextField';
 import { createBirthDateRule, createRequiredTextRule, SUGGESTED_BIRTH_DATE } from '@/forms/rules';
 import { useSchemaForm, type FormProps } from '@/forms/useSchemaForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatCalendarDate } from '@/utils/time';
 
@@ -32,6 +35,10 @@ export function ProfileForm({
     object({ displayName: createRequiredTextRule(t), birthDate: createBirthDateRule(t) }),
     { displayName: user.displayName, birthDate: user.birthDate ?? '' },
     error,
+  );
+  const typedName = useWatch({ control, name: 'displayName' }).trim();
+  const guard = useDiscardGuard(
+    Boolean(user.birthDate) && typedName !== user.displayName && !isSubmitting,
   );
   return (
     <YStack gap="$lg">
@@ -70,6 +77,17 @@ export function ProfileForm({
         isDisabled={!isOnline}
         onPress={handleSubmit((profile) => onSubmit(profile))}
       />
+      {guard.isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          title={t('more.profile.discardTitle')}
+          message={t('more.profile.discardMessage')}
+          confirmLabel={t('more.profile.discard')}
+          cancelLabel={t('more.profile.keepEditing')}
+          onConfirm={guard.confirmDiscard}
+          onClose={guard.cancelDiscard}
+        />
+      )}
     </YStack>
   );
 }

@@ -29,6 +29,10 @@ export const more = {
     title: 'Profile',
     saved: 'Profile saved',
     account: 'Account',
+    discardTitle: 'Discard your new name?',
+    discardMessage: 'It hasn’t been saved yet.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
   },
   signOutEverywhere: {
     action: 'Sign out everywhere',

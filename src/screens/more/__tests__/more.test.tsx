@@ -83,6 +83,15 @@ describe('profile', () => {
     expect(server.listRequests('PUT /me/profile')[0]?.body).toEqual({ displayName: 'Mara Berg' });
   });
 
+  it('asks before discarding a changed name', async () => {
+    await renderApp({ route: ['Profile'] });
+
+    await typeText('Name', 'Mara Berg');
+    await press('Back');
+
+    expect(await screen.findByText('Discard your new name?')).toBeOnTheScreen();
+  });
+
   it('signs out everywhere', async () => {
     await renderApp({ route: ['Profile'] });
 
