@@ -1,4 +1,4 @@
-import { getEntryState } from '@/utils/entries';
+import { getEntryState, isTransferOpen } from '@/utils/entries';
 import { hasEnded } from '@/utils/event';
 
 import { useApiQuery, usePagedQuery } from './useApiQuery';
@@ -7,6 +7,13 @@ import { useServerTime } from './useServerTime';
 /** The guest's upcoming tickets and incoming offers, soonest first. Enabling it refetches stale data. */
 export const useTickets = (enabled = true) =>
   useApiQuery('/tickets', {}, { isPersisted: true, enabled });
+
+/** The incoming offers that can still be accepted. */
+export function useOpenOffers() {
+  const nowMs = useServerTime();
+  const offers = useTickets().data?.offers ?? [];
+  return offers.filter(({ event }) => isTransferOpen(event, nowMs));
+}
 
 /** Ended, transferred and refunded tickets, including cached ones whose event has ended since. */
 export function usePastTickets(enabled = true) {

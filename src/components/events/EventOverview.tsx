@@ -4,7 +4,8 @@ import type { EventSummary } from '@/api/schema';
 import { HeroTitle } from '@/components/club/HeroTitle';
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatTime, formatTimeRange } from '@/utils/time';
+import { formatDoorsTime } from '@/utils/event';
+import { formatDay, formatTimeRange } from '@/utils/time';
 
 export function EventOverview({
   event,
@@ -22,10 +23,7 @@ export function EventOverview({
       </YStack>
       <XStack flexWrap="wrap" columnGap="$xxl" rowGap="$sm">
         <LabelledValue label={t('events.detail.venue')} value={event.venueName} />
-        <LabelledValue
-          label={t('events.detail.doors')}
-          value={formatTime(event.doorsAt, timeZone)}
-        />
+        <LabelledValue label={t('events.detail.doors')} value={formatDoorsTime(event)} />
         {dressCode ? (
           <LabelledValue label={t('events.detail.dressCode')} value={dressCode} />
         ) : null}
@@ -36,7 +34,7 @@ export function EventOverview({
 
 function LabelledValue({ label, value }: Readonly<{ label: string; value: string }>) {
   return (
-    <YStack accessible maxWidth="100%">
+    <YStack accessible flexGrow={1} maxWidth="100%">
       <Text variant="caption" color="muted">
         {label}
       </Text>

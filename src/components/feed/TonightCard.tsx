@@ -7,8 +7,8 @@ import { Perforation } from '@/components/ui/Perforation';
 import { YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDoorsLabel } from '@/hooks/useEventDay';
 import { useColors } from '@/theme/useColors';
-import { formatTime } from '@/utils/time';
 
 interface TonightCardProps {
   event: EventSummary;
@@ -25,7 +25,7 @@ export function TonightCard({
 }: Readonly<TonightCardProps>) {
   const { t } = useTranslation();
   const { background } = useColors();
-  const overline = t('feed.doors', { time: formatTime(event.doorsAt, event.timeZone) });
+  const overline = useDoorsLabel(event);
   const subtitle = [
     ticketCount > 0 && t('common.tickets', { count: ticketCount }),
     hasVipBooking && t('feed.vipTable'),
@@ -52,7 +52,7 @@ export function TonightCard({
             />
             <YStack width={88} alignItems="center" gap="$xs" padding="$xs">
               <Icon name="qr-code-2" size={34} />
-              <Text variant="captionStrong" textAlign="center">
+              <Text variant="captionStrong" textAlign="center" maxFontSizeMultiplier={1.4}>
                 {t('feed.checkIn')}
               </Text>
             </YStack>

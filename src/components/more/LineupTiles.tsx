@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EdgeFade } from '@/components/ui/Artwork';
 import { Theme, XStack } from '@/components/ui/Stack';
@@ -12,13 +12,15 @@ import djSilhouette from '@assets/dj-silhouette.jpg';
 import stageLights from '@assets/stage-lights.jpg';
 
 const TILE_HEIGHT = 148;
+/** The narrowest tile, at font scale 1, whose label does not break inside a word. */
+const TILE_MINIMUM_WIDTH = 110;
 
 export function LineupTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Theme name="dark">
-      <XStack gap="$md">
+      <XStack flexWrap="wrap" gap="$md">
         <Tile
           label={t('more.djs')}
           image={djSilhouette}
@@ -41,12 +43,14 @@ interface TileProps {
 }
 
 function Tile({ label, image, onPress }: Readonly<TileProps>) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="button"
       label={label}
       onPress={onPress}
-      flex={1}
+      flexGrow={1}
+      flexBasis={TILE_MINIMUM_WIDTH * fontScale}
       minHeight={TILE_HEIGHT}
       justifyContent="flex-end"
       paddingHorizontal="$lg"

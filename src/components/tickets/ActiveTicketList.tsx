@@ -7,9 +7,8 @@ import { Notice } from '@/components/ui/Notice';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useBookedEvents } from '@/hooks/useCheckIn';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useServerTime } from '@/hooks/useServerTime';
-import { useTickets } from '@/hooks/useTickets';
-import { isTransferOpen, listEntries, type Entry } from '@/utils/entries';
+import { useOpenOffers, useTickets } from '@/hooks/useTickets';
+import { listEntries, type Entry } from '@/utils/entries';
 
 import { formatEntryName } from './entryAppearance';
 import { ENTRY_CARD_HEIGHT, EntryCard } from './EntryCard';
@@ -22,14 +21,12 @@ export function ActiveTicketList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const nowMs = useServerTime();
   const query = useBookedEvents();
   const overview = useTickets().data;
+  const offers = useOpenOffers();
   const entries = listEntries(query.data ?? []);
   const items: ListItem[] | undefined = overview && [
-    ...overview.offers
-      .filter(({ event }) => isTransferOpen(event, nowMs))
-      .map((offer) => ({ id: offer.ticketId, offer })),
+    ...offers.map((offer) => ({ id: offer.ticketId, offer })),
     ...entries,
   ];
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useScrollProps } from '@/components/screen/useScrollProps';
 import { IconCircle } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { YStack } from '@/components/ui/Stack';
+import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useServerTime } from '@/hooks/useServerTime';
 import { getEntryState, type Entry } from '@/utils/entries';
@@ -15,6 +15,11 @@ import { CheckInEntryPass, CheckInPayPass } from './CheckInPass';
 import { EntryOption, PayCodeOption } from './CodeOption';
 
 const PAY_CODE_ID = 'pay-code';
+/** The dp that the header, the pass and the safe areas take, and that each full-width option adds. */
+const PASS_HEIGHT = 590;
+const OPTION_HEIGHT = 80;
+/** Above this font scale, half a row cannot hold an option's title. */
+const COMPACT_MAXIMUM_FONT_SCALE = 1.3;
 
 interface CheckInCodesProps {
   entries: readonly Entry[];
@@ -25,6 +30,10 @@ interface CheckInCodesProps {
 export function CheckInCodes({ entries, onRefresh }: Readonly<CheckInCodesProps>) {
   const { t } = useTranslation();
   const nowMs = useServerTime();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact =
+    PASS_HEIGHT + (entries.length + 1) * OPTION_HEIGHT > height &&
+    fontScale <= COMPACT_MAXIMUM_FONT_SCALE;
   const scrollViewRef = useRef<ScrollView>(null);
   const [selectedId, setSelectedId] = useState<string>();
   const selectedEntry = entries.find(({ id }) => id === selectedId);
@@ -45,23 +54,28 @@ export function CheckInCodes({ entries, onRefresh }: Readonly<CheckInCodesProps>
       <YStack gap="$md">
         {entries.length === 0 && <NoEntriesRow />}
         {selectedEntry ? <CheckInEntryPass entry={selectedEntry} /> : <CheckInPayPass />}
-        {entries.length > 0 && (
+        {entries.length > 0 && height >= PASS_HEIGHT + OPTION_HEIGHT && (
           <Text variant="caption" color="muted">
             {t('tickets.checkIn.switchHint')}
           </Text>
         )}
-        <YStack role="radiogroup" gap="$sm">
+        <XStack role="radiogroup" flexWrap="wrap" gap="$sm">
           {entries.map((entry) => (
             <EntryOption
               key={entry.id}
               entry={entry}
               entries={entries}
+              isCompact={isCompact}
               isSelected={entry === selectedEntry}
               onSelect={() => selectCode(entry.id)}
             />
           ))}
-          <PayCodeOption isSelected={!selectedEntry} onSelect={() => selectCode(PAY_CODE_ID)} />
-        </YStack>
+          <PayCodeOption
+            isCompact={isCompact}
+            isSelected={!selectedEntry}
+            onSelect={() => selectCode(PAY_CODE_ID)}
+          />
+        </XStack>
       </YStack>
     </ScrollView>
   );

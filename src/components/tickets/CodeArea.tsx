@@ -1,33 +1,27 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/theme/metrics';
+import { useFullScreenCodeSize } from '@/hooks/useFullScreenCodeSize';
 
 import type { StatusTone } from './entryAppearance';
 
-const MAXIMUM_CODE_SIZE = 264;
-/** The padding and the countdown around a code. */
-const FRAME_HEIGHT = 44;
-
-export function useCodeSize(): number {
-  return Math.min(MAXIMUM_CODE_SIZE, useWindowDimensions().width - 2 * spacing.xxl);
-}
+/** Leaves room below a pass for its actions or for the other codes. */
+export const PASS_CODE_MAXIMUM_SIZE = 264;
+/** The countdown below a code. */
+const COUNTDOWN_HEIGHT = 26;
 
 /** The lower half of a white ticket. It has one height for a code and for what replaces it. */
 export function CodeArea({ children }: Readonly<{ children: ReactNode }>) {
   return (
     <YStack
+      alignSelf="stretch"
       alignItems="center"
       justifyContent="center"
-      minHeight={useCodeSize() + FRAME_HEIGHT}
-      paddingHorizontal="$lg"
+      minHeight={useFullScreenCodeSize(PASS_CODE_MAXIMUM_SIZE) + COUNTDOWN_HEIGHT}
       gap="$sm"
-      paddingTop="$xs"
-      paddingBottom={14}
     >
       {children}
     </YStack>

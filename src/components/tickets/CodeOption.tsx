@@ -17,8 +17,19 @@ import {
   type StatusTone,
 } from './entryAppearance';
 
+const COMPACT_LAYOUT = {
+  flexGrow: 1,
+  flexBasis: '40%',
+  gap: '$sm',
+  minHeight: 56,
+  paddingHorizontal: 10,
+  paddingVertical: '$xs',
+} as const;
+
 interface SelectionProps {
   isSelected: boolean;
+  /** Takes half of a row, so that more codes fit below the pass. */
+  isCompact: boolean;
   onSelect: () => void;
 }
 
@@ -38,17 +49,21 @@ export function EntryOption({ entry, entries, ...selection }: Readonly<EntryOpti
   const detail = isTicket(entry)
     ? entry.ticketTypeName
     : t('common.guests', { count: entry.partySize });
+
+  function getStatus(): CodeOptionProps['status'] {
+    if (state !== 'active')
+      return { label: t(`tickets.states.${state}.title`), tone: appearanceByState[state].tone };
+    if (isTicket(entry) || selection.isCompact) return undefined;
+    return { label: t('tickets.checkIn.confirmed'), tone: 'success' };
+  }
+
   return (
     <CodeOption
       {...selection}
       icon={isTicket(entry) ? 'confirmation-number' : 'weekend'}
       title={title}
       subtitle={hasSeveralEvents ? `${entry.event.title} · ${detail}` : detail}
-      status={
-        state === 'active'
-          ? undefined
-          : { label: t(`tickets.states.${state}.title`), tone: appearanceByState[state].tone }
-      }
+      status={getStatus()}
     />
   );
 }
@@ -83,16 +98,36 @@ function CodeOption({
   subtitle,
   status,
   isSelected,
+  isCompact,
   onSelect,
 }: Readonly<CodeOptionProps>) {
   const { t } = useTranslation();
+  const cardProps = {
+    label: [title, subtitle, status?.label].filter(Boolean).join(', '),
+    isChecked: isSelected,
+    onPress: onSelect,
+  };
+  if (isCompact) {
+    return (
+      <OptionCard {...cardProps} {...COMPACT_LAYOUT}>
+        <Icon
+          name={isSelected ? 'qr-code-2' : icon}
+          size={20}
+          color={isSelected ? 'accent' : 'muted'}
+        />
+        <YStack flex={1}>
+          <Text variant="captionStrong" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color={status?.tone ?? 'muted'} numberOfLines={1}>
+            {status?.label ?? subtitle}
+          </Text>
+        </YStack>
+      </OptionCard>
+    );
+  }
   return (
-    <OptionCard
-      label={[title, subtitle, status?.label].filter(Boolean).join(', ')}
-      isChecked={isSelected}
-      minHeight={72}
-      onPress={onSelect}
-    >
+    <OptionCard {...cardProps} width="100%" minHeight={72}>
       <IconCircle
         name={icon}
         fill={isSelected ? 'primary' : 'raised'}
@@ -103,13 +138,13 @@ function CodeOption({
           {title}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={3}>
-          {subtitle}
+          {status ? `${subtitle} · ` : subtitle}
+          {status && (
+            <Text variant="caption" color={status.tone}>
+              {status.label}
+            </Text>
+          )}
         </Text>
-        {status && (
-          <Text variant="captionStrong" color={status.tone}>
-            {status.label}
-          </Text>
-        )}
       </YStack>
       {isSelected ? (
         <Badge label={t('tickets.checkIn.showing')} tone="accent" />

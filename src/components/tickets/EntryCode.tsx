@@ -5,13 +5,14 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { YStack } from '@/components/ui/Stack';
 import { useBrightScreen } from '@/hooks/useBrightScreen';
 import { useEntryCode } from '@/hooks/useEntryCode';
+import { useFullScreenCodeSize } from '@/hooks/useFullScreenCodeSize';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { translateError } from '@/i18n/translateError';
 import type { Entry } from '@/utils/entries';
 import type { CurrentQrPayload } from '@/utils/qrPayloads';
 import { formatDay, formatTime } from '@/utils/time';
 
-import { CodeStatus, useCodeSize } from './CodeArea';
+import { CodeStatus, PASS_CODE_MAXIMUM_SIZE } from './CodeArea';
 
 /** The rotating code of `entry`, or the reason why the phone has none for this moment. */
 export function EntryCode({ entry }: Readonly<{ entry: Entry }>) {
@@ -56,10 +57,11 @@ export function EntryCode({ entry }: Readonly<{ entry: Entry }>) {
 
 function RotatingCode({ payload }: Readonly<{ payload: CurrentQrPayload }>) {
   const { t } = useTranslation();
+  const size = useFullScreenCodeSize(PASS_CODE_MAXIMUM_SIZE);
   useBrightScreen();
   return (
     <>
-      <QrCode payload={payload.text} label={t('tickets.code.label')} size={useCodeSize()} />
+      <QrCode payload={payload.text} label={t('tickets.code.label')} size={size} />
       <QrCountdown rotatesAtMs={payload.rotatesAtMs} />
     </>
   );
@@ -67,7 +69,7 @@ function RotatingCode({ payload }: Readonly<{ payload: CurrentQrPayload }>) {
 
 function CodeSkeleton() {
   const { t } = useTranslation();
-  const size = useCodeSize();
+  const size = useFullScreenCodeSize(PASS_CODE_MAXIMUM_SIZE);
   return (
     <YStack
       accessible

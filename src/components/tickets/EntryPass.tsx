@@ -13,7 +13,7 @@ import type { Entry } from '@/utils/entries';
 import { ARTWORK_POSITION } from './entryAppearance';
 import { EntryCodePanel } from './EntryCodePanel';
 
-/** Below this window height the artwork shrinks and the details follow the code, which then needs no scrolling. */
+/** Below this window height, divided by the font scale, the artwork shrinks and the details follow the code, which then needs no scrolling. */
 const TALL_WINDOW_HEIGHT = 760;
 
 interface EntryPassProps {
@@ -26,7 +26,8 @@ export function EntryPass({ entry, details }: Readonly<EntryPassProps>) {
   const { event } = entry;
   const day = useEventDay(event);
   const screenBackground = useColors().background;
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
   return (
     <Theme name="light">
       <Card padding={0}>
@@ -50,7 +51,9 @@ export function EntryPass({ entry, details }: Readonly<EntryPassProps>) {
           {isTallWindow && <PassDetails details={details} />}
         </YStack>
         <Perforation pattern="dashes" color="divider" notchColor={screenBackground} />
-        <EntryCodePanel entry={entry} />
+        <YStack paddingHorizontal="$lg" paddingTop="$xs" paddingBottom={14}>
+          <EntryCodePanel entry={entry} />
+        </YStack>
         {!isTallWindow && (
           <YStack paddingHorizontal={20} paddingBottom="$lg">
             <PassDetails details={details} />

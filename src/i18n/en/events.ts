@@ -8,6 +8,8 @@ export const events = {
   noMatchMessage: 'Try another name or venue.',
   clearFilters: 'Clear filters',
   browse: 'Browse events',
+  doorsAt: '{{day}} · Doors {{time}}',
+  doorsOpen: '{{day}} · Doors open',
   picker: { title: 'Choose an event', loadMore: 'Show later events' },
   sale: {
     free: 'Free',

@@ -2,7 +2,7 @@ export const feed = {
   emptyTitle: 'No news yet',
   emptyMessage: 'Announcements from the club appear here.',
   missingTitle: 'This post was removed',
-  doors: 'Tonight · Doors {{time}}',
+  offerHint: 'Accept it before {{event}} starts.',
   vipTable: 'VIP table',
   checkIn: 'Check in',
   justNow: 'Just now',

@@ -9,6 +9,7 @@ export const tickets = {
   nextTicket: 'Next ticket',
   viewEvent: 'Event details',
   manageBooking: 'Manage booking',
+  missingTitle: 'This ticket isn’t in your account',
   findEvent: 'Find an event',
   offlineNotice: 'Sharing needs a connection. Saved codes still work.',
   emptyTitle: 'No tickets yet',
@@ -84,8 +85,8 @@ export const tickets = {
   checkIn: {
     open: 'Check in',
     title: 'Check-in',
-    doors: '{{day}} · Doors {{time}}',
     switchHint: 'Tap to switch the code',
+    confirmed: 'Confirmed',
     showing: 'Showing',
     payCode: 'Pay code',
     payCodeHint: 'Show it at the bar',

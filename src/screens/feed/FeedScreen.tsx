@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CoinPill } from '@/components/bonus/CoinPill';
 import { FeedTitle } from '@/components/feed/FeedTitle';
+import { OfferRows } from '@/components/feed/OfferRows';
 import { PostCard } from '@/components/feed/PostCard';
 import { TonightCard } from '@/components/feed/TonightCard';
 import { InboxButton } from '@/components/inbox/InboxButton';
@@ -11,6 +12,7 @@ import { TabScreen } from '@/components/screen/TabScreen';
 import { SkeletonList } from '@/components/ui/Skeleton';
 import { useCheckIn } from '@/hooks/useCheckIn';
 import { usePosts } from '@/hooks/usePosts';
+import { useOpenOffers } from '@/hooks/useTickets';
 
 export function FeedScreen() {
   const { t } = useTranslation();
@@ -18,6 +20,7 @@ export function FeedScreen() {
   const query = usePosts();
   const checkIn = useCheckIn();
   const tonight = checkIn.data?.[0];
+  const offers = useOpenOffers();
   return (
     <TabScreen
       title={<FeedTitle />}
@@ -34,13 +37,23 @@ export function FeedScreen() {
         items={query.data}
         onRefresh={() => Promise.all([query.refetch(), checkIn.refetch()])}
         header={
-          tonight && (
-            <TonightCard
-              event={tonight.event}
-              ticketCount={tonight.tickets.length}
-              hasVipBooking={tonight.vipBookings.length > 0}
-              onPress={() => navigation.navigate('CheckIn')}
-            />
+          (tonight || offers.length > 0) && (
+            <>
+              {tonight && (
+                <TonightCard
+                  event={tonight.event}
+                  ticketCount={tonight.tickets.length}
+                  hasVipBooking={tonight.vipBookings.length > 0}
+                  onPress={() => navigation.navigate('CheckIn')}
+                />
+              )}
+              {offers.length > 0 && (
+                <OfferRows
+                  offers={offers}
+                  onPress={() => navigation.navigate('Tabs', { screen: 'Tickets' })}
+                />
+              )}
+            </>
           )
         }
         skeleton={<SkeletonList count={2} height={320} />}

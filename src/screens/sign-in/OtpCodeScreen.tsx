@@ -37,6 +37,7 @@ export function OtpCodeScreen({ route }: Readonly<ScreenProps<'OtpCode'>>) {
 
   function resendOtpCode() {
     verifyOtpCode.reset();
+    setOtpCode('');
     requestOtpCode.mutate(email, { onSuccess: () => showToast(t('signIn.codeResent')) });
   }
 

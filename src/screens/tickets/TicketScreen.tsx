@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/ApiError';
 import type { Ticket } from '@/api/schema';
+import { RemovedContentScreen } from '@/components/club/RemovedContentScreen';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { EntryPass, EntryPassSkeleton } from '@/components/tickets/EntryPass';
@@ -15,7 +17,7 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { useTicket } from '@/hooks/useTickets';
 import type { ScreenProps } from '@/navigation/types';
 import { getEntryState, getTransferAction } from '@/utils/entries';
-import { formatTime } from '@/utils/time';
+import { formatDoorsTime } from '@/utils/event';
 
 export function TicketScreen({ route, navigation }: Readonly<ScreenProps<'Ticket'>>) {
   const { t } = useTranslation();
@@ -23,10 +25,14 @@ export function TicketScreen({ route, navigation }: Readonly<ScreenProps<'Ticket
   const { displayName } = useCurrentUser();
   const nowMs = useServerTime();
 
+  // A link with a malformed ID gets VALIDATION_FAILED.
+  if (hasErrorCode(query.error, 'NOT_FOUND', 'VALIDATION_FAILED'))
+    return <RemovedContentScreen title={t('tickets.missingTitle')} />;
+
   const listDetails = ({ status, ticketTypeName, event }: Ticket) => [
     ...(status === 'transferred' ? [] : [{ label: t('tickets.details.name'), value: displayName }]),
     { label: t('tickets.details.ticket'), value: ticketTypeName },
-    { label: t('tickets.details.doors'), value: formatTime(event.doorsAt, event.timeZone) },
+    { label: t('tickets.details.doors'), value: formatDoorsTime(event) },
   ];
 
   return (

@@ -12,8 +12,8 @@ import { useServerTime } from '@/hooks/useServerTime';
 import { useVipBooking } from '@/hooks/useVipBooking';
 import type { ScreenProps } from '@/navigation/types';
 import { getEntryState } from '@/utils/entries';
+import { formatDoorsTime } from '@/utils/event';
 import { formatCents } from '@/utils/money';
-import { formatTime } from '@/utils/time';
 
 export function VipPassScreen({ route, navigation }: Readonly<ScreenProps<'VipPass'>>) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function VipPassScreen({ route, navigation }: Readonly<ScreenProps<'VipPa
   const listDetails = ({ areaName, partySize, event }: VipBooking) => [
     { label: t('tickets.details.area'), value: areaName },
     { label: t('tickets.details.party'), value: t('common.guests', { count: partySize }) },
-    { label: t('tickets.details.doors'), value: formatTime(event.doorsAt, event.timeZone) },
+    { label: t('tickets.details.doors'), value: formatDoorsTime(event) },
   ];
 
   return (

@@ -19,6 +19,14 @@ describe('the feed', () => {
     expect(await screen.findByRole('heading', { name: 'Check-in' })).toBeOnTheScreen();
   });
 
+  it('leads to a ticket that a friend has sent', async () => {
+    await renderApp();
+
+    await press(/^Jonas Weber sent you a ticket/);
+
+    expect(await screen.findByRole('button', { name: 'Accept: Apricot Dusk' })).toBeOnTheScreen();
+  });
+
   it('loads the next page at the end of the list', async () => {
     await renderApp({
       responses: {

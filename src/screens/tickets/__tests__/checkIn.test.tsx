@@ -59,7 +59,7 @@ describe('Check-in screen', () => {
 
     await setServerTime('2099-06-13T01:30:00+02:00');
 
-    expect(await screen.findByText('Tonight · Doors 22:30')).toBeOnTheScreen();
+    expect(await screen.findByText('Tonight · Doors open')).toBeOnTheScreen();
     expect(await screen.findByLabelText('Entry code')).toBeOnTheScreen();
   });
 

@@ -96,6 +96,12 @@ describe('Ticket screen', () => {
     expect(services.display.brighten.mock.results[0]?.value).toHaveBeenCalledTimes(1);
   });
 
+  it('says when a linked ticket is not the guest’s', async () => {
+    await renderGuestApp({ route: ['Ticket', { ticketId: 'ticket-unknown' }] });
+
+    expect(await screen.findByText('This ticket isn’t in your account')).toBeOnTheScreen();
+  });
+
   it('shows no code during a pending transfer', async () => {
     await renderTicket(pendingTicket);
 
