@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { readData } from '@/api/readData';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import { createClub } from '../support/club';
 import { addDjSet } from '../support/clubContent';
 import { test } from '../support/fixtures';
+import { FAILED_LOAD_STATES, restartWithoutCache } from '../support/loadStates';
 import type { Phone } from '../support/Phone';
 
 const CONTENT_URL = /\/(posts|events|djs|faq|venues)(\/[\w-]+)?(\?|$)/;
@@ -60,6 +63,10 @@ test.describe('the demo club', () => {
       await phone.expectText('Book VIP');
       await saveScreen('event-detail-sold-out');
 
+      await phone.openScreen('CheckIn');
+      await phone.expectText(/^New code in/);
+      await saveScreen('check-in-demo');
+
       await phone.openScreen('DjList');
       await phone.expectText('Nuvia Kess');
       await saveScreen('dj-list');
@@ -88,6 +95,31 @@ test.describe('the demo club', () => {
     });
   }
 
+  test('at double font scale', async ({ server, openPhone }) => {
+    const guest = await server.signIn('mara@example.com');
+    const { tickets } = await readData(guest.api.GET('/tickets'));
+    const { id: ticketId, event } = tickets[0]!;
+    const phone = await openPhone(guest);
+    for (const [name, expectedText, route, params] of [
+      ['feed', 'The roof is open again', 'Tabs', { screen: 'Feed' }],
+      ['events', 'Load Bearing', 'Tabs', { screen: 'Events' }],
+      ['tickets', event.title, 'Tabs', { screen: 'Tickets' }],
+      ['more', 'Check-in', 'Tabs', { screen: 'More' }],
+      ['event-detail', 'Lineup', 'EventDetail', { eventId: event.id }],
+      ['ticket', /^New code in/, 'Ticket', { ticketId }],
+      ['check-in', /^New code in/, 'CheckIn', undefined],
+      ['dj-list', 'Nuvia Kess', 'DjList', undefined],
+      ['faq', 'Where is my ticket?', 'Faq', undefined],
+      ['club-info', 'House rules', 'ClubInfo', undefined],
+      ['profile', 'Date of birth', 'Profile', undefined],
+    ] as const) {
+      await phone.openScreen(route, params);
+      await phone.expectText(expectedText);
+      await phone.enlargeText();
+      await phone.saveScreenshot(`${name}-large-text`);
+    }
+  });
+
   test('offline and without a match', async ({ server, openPhone }) => {
     const phone = await openPhone(await server.signIn('mara@example.com'));
     await phone.expectText('The roof is open again');
@@ -115,26 +147,14 @@ test('empty lists', async ({ server, openPhone }) => {
 
 test('loading and failed lists', async ({ server, openPhone }) => {
   const phone = await openPhone(await server.createAccount('guest'));
-  const restartWithoutCache = async () => {
-    await phone.page.addInitScript(() => {
-      for (const key of Object.keys(localStorage))
-        if (key.includes('query-cache')) localStorage.removeItem(key);
-    });
-    await phone.start();
-  };
-  await phone.page.route(CONTENT_URL, () => {});
-  await restartWithoutCache();
-  await saveListScreens(phone, 'loading');
-
-  await phone.page.route(CONTENT_URL, (route) =>
-    route.fulfill({
-      status: 500,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'INTERNAL_ERROR', message: 'internal error' },
-    }),
-  );
-  await restartWithoutCache();
-  await saveListScreens(phone, 'error', 'We couldn’t load this');
+  for (const { state, expectedText, answerRequest } of FAILED_LOAD_STATES) {
+    await phone.page.route(CONTENT_URL, answerRequest);
+    await restartWithoutCache(phone);
+    await saveListScreens(phone, state, expectedText);
+    await phone.openScreen('EventDetail', { eventId: randomUUID() });
+    if (expectedText) await phone.expectText(expectedText);
+    await phone.saveScreenshot(`event-detail-${state}`);
+  }
 });
 
 test('long names at 320 dp, and closed events', async ({ server, openPhone }) => {

@@ -25,3 +25,15 @@ test('sign-in at 320 dp in the light theme', async ({ openPhone }) => {
   await phone.tap('Send me a code');
   await phone.saveScreenshot('sign-in-small-light-error');
 });
+
+test('sign-in at double font scale', async ({ openPhone }) => {
+  const phone = await openPhone(null);
+  await phone.type('E-mail', 'mara@example.com');
+  await phone.enlargeText();
+  await phone.saveScreenshot('sign-in-large-text');
+
+  await phone.tap('Send me a code');
+  await phone.type('Sign-in code', '24');
+  await phone.enlargeText();
+  await phone.saveScreenshot('sign-in-code-large-text');
+});

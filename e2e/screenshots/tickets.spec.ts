@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { readData } from '@/api/readData';
@@ -7,6 +8,7 @@ import { DAY_MS, HOUR_MS } from '@/utils/time';
 import { buyTickets, createClub, type Club } from '../support/club';
 import type { DevServer } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
+import { FAILED_LOAD_STATES, restartWithoutCache } from '../support/loadStates';
 import type { Phone } from '../support/Phone';
 import {
   createConfirmedBooking,
@@ -90,6 +92,8 @@ test('tickets', async ({ server, openPhone }) => {
   await server.runJobs();
 
   const phone = await openPhone(guest);
+  await phone.expectText('Jonas Weber sent you a ticket');
+  await phone.saveScreenshot('feed-offer');
   await phone.tap('Tickets', 'tab');
   await phone.expectText('Jonas Weber sent you a ticket');
   await phone.saveScreenshot('tickets');
@@ -174,6 +178,23 @@ test('tickets without data', async ({ server, openPhone }) => {
   await phone.setOffline(true);
   await phone.expectText('Your code isn’t saved yet');
   await phone.saveScreenshot('ticket-offline-unsaved');
+});
+
+test('tickets loading and failed', async ({ server, openPhone }) => {
+  const phone = await openPhone(await server.createAccount('guest'));
+  for (const { state, expectedText, answerRequest } of FAILED_LOAD_STATES) {
+    await phone.page.route(/\/(tickets|vip-bookings)(\/[\w-]+)?$/, answerRequest);
+    await restartWithoutCache(phone);
+    for (const [name, route, params] of [
+      ['tickets', 'Tabs', { screen: 'Tickets' }],
+      ['check-in', 'CheckIn', undefined],
+      ['ticket', 'Ticket', { ticketId: randomUUID() }],
+    ] as const) {
+      await phone.openScreen(route, params);
+      if (expectedText) await phone.expectText(expectedText);
+      await phone.saveScreenshot(`${name}-${state}`);
+    }
+  }
 });
 
 test('tickets at 320 dp in the light theme with long names', async ({ server, openPhone }) => {
