@@ -6,24 +6,10 @@ import { MINUTE_MS } from '@/utils/time';
 import { getUser } from '@dev/fake-server/fixtures';
 import { posts } from '@dev/fake-server/responses/club';
 import { renderApp, restartApp } from '@test/renderApp';
-import { renderGuestApp } from '@test/renderGuestApp';
 
 afterEach(() => jest.useRealTimers());
 
 describe('rendering', () => {
-  it('mounts only a window of a list of 1,000 rows', async () => {
-    const items = Array.from({ length: 1000 }, (_, index) => ({
-      ...posts[1]!,
-      id: `post-${index}`,
-      title: `Post ${index}`,
-    }));
-
-    await renderGuestApp({ responses: { 'GET /posts': { items } } });
-
-    const rows = await screen.findAllByText(/^Post \d+$/);
-    expect(rows.length).toBeLessThan(50);
-  });
-
   it('shows a cached screen while its request never answers', async () => {
     const { services } = await renderApp();
     const cacheKey = `account:${getUser('guest').id}:query-cache`;
@@ -43,7 +29,7 @@ describe('rendering', () => {
   it('re-renders only the countdown on its tick', async () => {
     // The start of a minute keeps the code's rotation out of the test.
     jest.useFakeTimers({ now: Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS });
-    await renderGuestApp({ route: ['CheckIn'] });
+    await renderApp({ route: ['CheckIn'] });
     await screen.findByText('New code in 25 s');
     const countdown = screen.UNSAFE_getByType(QrCountdown);
     const countdownNodes = new Set(countdown.findAll((node) => node !== countdown));
@@ -56,5 +42,18 @@ describe('rendering', () => {
     expect(screen.getByText('New code in 24 s')).toBeOnTheScreen();
     const rerenderedNodes = otherNodes.filter(({ props }, index) => props !== previousProps[index]);
     expect(rerenderedNodes.map(({ type }) => type)).toEqual([]);
+  });
+
+  it('mounts only a window of a list of 1,000 rows', async () => {
+    const items = Array.from({ length: 1000 }, (_, index) => ({
+      ...posts[1]!,
+      id: `post-${index}`,
+      title: `Post ${index}`,
+    }));
+
+    await renderApp({ responses: { 'GET /posts': { items } } });
+
+    const rows = await screen.findAllByText(/^Post \d+$/);
+    expect(rows.length).toBeLessThan(50);
   });
 });

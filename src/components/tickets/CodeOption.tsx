@@ -71,16 +71,20 @@ export function EntryOption({ entry, entries, ...selection }: Readonly<EntryOpti
 export function PayCodeOption(selection: Readonly<SelectionProps>) {
   const { t } = useTranslation();
   const wallet = useWallet().data;
+
+  function formatSubtitle(): string {
+    if (!wallet) return t('tickets.checkIn.payCodeHint');
+    const amount = formatCents(wallet.balanceCents);
+    // Half of a row would cut the amount off after a label.
+    return selection.isCompact ? amount : t('tickets.checkIn.balance', { amount });
+  }
+
   return (
     <CodeOption
       {...selection}
       icon="account-balance-wallet"
       title={t('tickets.checkIn.payCode')}
-      subtitle={
-        wallet
-          ? t('tickets.checkIn.balance', { amount: formatCents(wallet.balanceCents) })
-          : t('tickets.checkIn.payCodeHint')
-      }
+      subtitle={formatSubtitle()}
     />
   );
 }
