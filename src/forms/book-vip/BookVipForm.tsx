@@ -52,7 +52,7 @@ export function BookVipForm({
   const selectedArea = openAreas.find(({ id }) => id === areaId);
   const choice = usePaymentMethod(selectedArea?.depositCents ?? 0);
   const hasDeposit = choice.totalCents > 0;
-  const isSent = payment.isSubmitting || payment.unresolvedReason !== undefined;
+  const isSent = Boolean(payment.isSubmitting || payment.unresolvedOrder || payment.cardProgress);
   const validatePartySize = () => void trigger('partySize');
 
   function getSubmitLabel(): string {
@@ -118,12 +118,15 @@ export function BookVipForm({
         offlineText={t('vip.offline')}
         isDisabled={!selectedArea || isOfferOutdated}
         onSubmit={handleSubmit((values) =>
-          payment.pay({
-            ...values,
-            eventId: offer.event.id,
-            method: choice.method,
-            expectedDepositCents: choice.totalCents,
-          }),
+          payment.pay(
+            {
+              ...values,
+              eventId: offer.event.id,
+              method: choice.method,
+              expectedDepositCents: choice.totalCents,
+            },
+            choice.totalCents,
+          ),
         )}
       />
     </>

@@ -100,7 +100,10 @@ export function CheckoutForm({
         offlineText={t('checkout.offline')}
         isDisabled={!selectedType}
         onSubmit={handleSubmit((values) =>
-          payment.pay({ ...values, method: choice.method, expectedTotalCents: choice.totalCents }),
+          payment.pay(
+            { ...values, method: choice.method, expectedTotalCents: choice.totalCents },
+            choice.totalCents,
+          ),
         )}
       />
     </>

@@ -72,7 +72,7 @@ export function TopUpForm({ initialAmountCents, payment }: Readonly<TopUpFormPro
             : t('checkout.topUp.submit')
         }
         offlineText={t('checkout.topUp.offline')}
-        onSubmit={handleSubmit((input) => payment.pay(input))}
+        onSubmit={handleSubmit((input) => payment.pay(input, input.amountCents))}
       />
     </>
   );

@@ -42,7 +42,7 @@ export const checkout = {
     refundedToCard: 'We couldn’t complete the order, so we’ve refunded your card.',
     refundedToWallet: 'We couldn’t complete the order, so the money is now in your wallet.',
   },
-  unresolved: {
+  cardProgress: {
     paying: {
       title: 'Processing your payment',
       message: 'This only takes a moment.',
@@ -57,10 +57,12 @@ export const checkout = {
       message:
         'You’ve paid, and there’s no need to pay again. We’ll keep trying and tell you as soon as the club confirms.',
     },
-    orderUnknown: {
-      title: 'We didn’t hear back',
-      message: 'Your order may have gone through. Try again to find out: you won’t pay twice.',
-    },
+  },
+  unresolvedOrder: {
+    title: 'We didn’t hear back',
+    message:
+      'Your {{amount}} order may have gone through. Try again to finish it: you won’t pay twice.',
+    discard: 'Start a separate order',
   },
   outcome: {
     tickets_one: 'Your ticket is ready.',

@@ -23,7 +23,9 @@ export function CheckoutScreen({ route, navigation }: Readonly<ScreenProps<'Chec
   const { t } = useTranslation();
   const query = useEvent(route.params.eventId);
   useSaleWindowRefetch(query.data?.ticketTypes, query.refetch);
-  const payment = useTicketPayment(() => navigation.popTo('Tabs', { screen: 'Tickets' }));
+  const payment = useTicketPayment(route.params.eventId, () =>
+    navigation.popTo('Tabs', { screen: 'Tickets' }),
+  );
   return (
     <StackScreen title={t('checkout.title')} savedAtMs={query.dataUpdatedAt}>
       <PaymentProgress payment={payment}>
