@@ -34,6 +34,8 @@ test.describe('in the demo club', () => {
     await phone.tap('Keep booking');
     await phone.setOffline(true);
     await phone.saveScreenshot('vip-bookings-offline');
+    await phone.openScreen('BookVip', { eventId });
+    await phone.saveScreenshot('book-vip-offline');
 
     const lightPhone = await openPhone(guest, { appearance: 'light' });
     await lightPhone.openScreen('VipBookings');
@@ -64,6 +66,17 @@ test('VIP states', async ({ server, openPhone }) => {
   const { event } = await createClub(server);
   await phone.openScreen('BookVip', { eventId: event.id });
   await phone.saveScreenshot('book-vip-no-areas');
+
+  await phone.page.route('**/vip-areas', () => {});
+  await phone.start();
+  await phone.openScreen('BookVip', { eventId: event.id });
+  await phone.saveScreenshot('book-vip-loading');
+
+  await phone.page.route('**/vip-areas', (route) => route.fulfill({ status: 500 }));
+  await phone.start();
+  await phone.openScreen('BookVip', { eventId: event.id });
+  await phone.expectText('We couldn’t load this');
+  await phone.saveScreenshot('book-vip-error');
 });
 
 test('VIP at 320 dp with long names', async ({ server, openPhone }) => {

@@ -10,6 +10,7 @@ import {
   typeDigits,
   WRONG_GUESSES,
 } from '../support/bonus';
+import { blockWallet } from '../support/checkout';
 import { buyTickets, createClub } from '../support/club';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -22,7 +23,9 @@ async function saveScreens(phone: Phone, state: string): Promise<void> {
   await phone.tap('Wallet', 'tab');
   await phone.saveScreenshot(`wallet-${state}`);
   for (const [route, name] of [
+    ['PayCode', 'pay-code'],
     ['Bonus', 'bonus'],
+    ['Vouchers', 'vouchers'],
     ['CodeGame', 'crack-the-code'],
     ['Inbox', 'inbox'],
   ] as const) {
@@ -155,18 +158,14 @@ test('wallet, bonus and inbox without data', async ({ server, openPhone }) => {
   await phone.start();
   await saveScreens(phone, 'empty');
 
-  await phone.page.route('**/wallet', (route) =>
-    route.fulfill({ json: { balanceCents: 0, coinBalance: 0, shortfallCents: 1500 } }),
-  );
-  await phone.page.evaluate(() =>
-    Object.keys(localStorage)
-      .filter((key) => key.startsWith('account:'))
-      .forEach((key) => localStorage.removeItem(key)),
-  );
-  await phone.start();
+  const club = await createClub(server);
+  await blockWallet(guest, club);
   await phone.tap('Wallet', 'tab');
   await phone.expectText('Your wallet is on hold');
   await phone.saveScreenshot('wallet-blocked');
+  await phone.openScreen('Checkout', { eventId: club.event.id });
+  await phone.tap('Wallet, On hold', 'radio');
+  await phone.saveScreenshot('checkout-wallet-blocked');
 });
 
 test('wallet and bonus at 320 dp in the light theme', async ({ server, openPhone }) => {

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { readData } from '@/api/readData';
 import type { VipAreaInput } from '@/api/schema';
 
-import type { Club } from './club';
+import { buyTickets, type Club } from './club';
 import { createIdempotencyHeader, type Account } from './DevServer';
 import type { Phone } from './Phone';
 
@@ -25,6 +27,29 @@ export async function countTickets(guest: Account): Promise<number> {
 
 export async function getBalanceCents(guest: Account): Promise<number> {
   return (await readData(guest.api.GET('/wallet'))).balanceCents;
+}
+
+/** Tops up by card through the API, and returns the fake store's receipt. */
+export async function topUpByCard(guest: Account, amountCents: number): Promise<string> {
+  const { id, productId, quantity } = await readData(
+    guest.api.POST('/wallet/topup', {
+      params: { header: createIdempotencyHeader() },
+      body: { amountCents },
+    }),
+  );
+  const receipt = JSON.stringify({ transactionId: randomUUID(), orderId: id, productId, quantity });
+  await guest.api.POST('/orders/{id}/receipt', {
+    params: { path: { id } },
+    body: { provider: 'appStore', receipt },
+  });
+  return receipt;
+}
+
+/** Blocks an empty wallet: the store refunds a top-up of 20 EUR that has paid for one ticket. */
+export async function blockWallet(guest: Account, club: Club): Promise<void> {
+  const receipt = await topUpByCard(guest, 2000);
+  await buyTickets(guest, club);
+  await guest.api.POST('/webhooks/app-store', { body: { signedPayload: receipt } });
 }
 
 /** By default the Moon Booth, for 6 guests with a deposit of 50 EUR. */
