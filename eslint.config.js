@@ -42,6 +42,9 @@ module.exports = defineConfig([
     rules: {
       ...accessibility.configs.all.rules,
       'react-native-a11y/has-accessibility-hint': 'off',
+      // It mistakes our Touchable, whose label is required and whose role has a default, for React
+      // Native's. A selector below checks React Native's own pressables.
+      'react-native-a11y/has-valid-accessibility-descriptors': 'off',
     },
   },
   {
@@ -76,6 +79,11 @@ module.exports = defineConfig([
           selector:
             'JSXOpeningElement[name.name=/^(XStack|YStack|Text|Card)$/] > JSXAttribute[name.name="onPress"]',
           message: 'Use Touchable, which has a role and a label.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Pressable|Touchable.+)$/]:not(:has(JSXAttribute[name.name="role"]))',
+          message: 'Use Touchable, or set a role.',
         },
       ],
     },

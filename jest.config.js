@@ -5,7 +5,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
   testMatch: ['**/__tests__/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/teardown.ts', '<rootDir>/test/setup.ts'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('.pnpm|', '@tamagui|'),
   ),

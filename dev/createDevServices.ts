@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/types';
 
 import { createBrowserServices } from './browser/createBrowserServices';
 import { createFakeServer } from './fake-server/createFakeServer';
+import { uploadImageToFakeServer } from './fake-server/uploadImage';
 import { devPaymentService } from './payment/devPaymentService';
 
 /** The device's services, with a fake store, and in a browser with replacements for what it lacks. */
@@ -13,11 +14,16 @@ export function createDevServices(): AppServices {
   const { apiPort, usesFakeServer } = Constants.expoConfig?.extra ?? {};
   // The API runs on the computer that serves the bundle, so a phone finds it at the same address.
   const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-  const fakeServer = usesFakeServer ? createFakeServer() : undefined;
-  return {
+  const services = {
     ...createDeviceServices({ apiUrl: `http://${host}:${apiPort}` }),
     ...(Platform.OS === 'web' && createBrowserServices(apiPort)),
-    ...(fakeServer && { fetch: fakeServer.fetch, createWebSocket: fakeServer.createWebSocket }),
     paymentService: devPaymentService,
   };
+  return usesFakeServer ? connectToFakeServer(services) : services;
+}
+
+function connectToFakeServer(services: AppServices): AppServices {
+  const { fetch, createWebSocket } = createFakeServer();
+  const imageService = { ...services.imageService, uploadImage: uploadImageToFakeServer };
+  return { ...services, apiUrl: '', fetch, createWebSocket, imageService };
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -25,15 +25,6 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // Delivers query results inside the act() call that caused them, not from a later timer.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
-
-// The query cache's clean-up timers must not keep Jest's process alive.
-const startBackgroundTimer = (timer: ReturnType<typeof setTimeout>) => timer.unref();
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => startBackgroundTimer(setTimeout(callback, delayMs)),
-  setInterval: (callback, delayMs) => startBackgroundTimer(setInterval(callback, delayMs)),
-  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
-  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
-});
 
 beforeEach(async () => {
   useConnectivityStore.setState(useConnectivityStore.getInitialState());

@@ -36,7 +36,7 @@ export function createFakeServer(initialResponses: FakeResponses = {}): FakeServ
     url: string,
     { method = 'GET', headers, body }: RequestInit,
   ): Promise<Response> {
-    const { pathname, searchParams } = new URL(url);
+    const { pathname, searchParams } = new URL(url, 'http://fake-server');
     const request = {
       ...findOperation(`${method} ${pathname}`),
       query: Object.fromEntries(searchParams),

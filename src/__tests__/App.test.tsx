@@ -129,6 +129,16 @@ describe('error boundary', () => {
     expect(services.crashReporter.reportError).toHaveBeenCalledWith(expect.any(TypeError));
   });
 
+  it('keeps the screens usable when a background task crashes', async () => {
+    await renderApp({
+      prepare(services) {
+        services.createWebSocket = rejectRequest;
+      },
+    });
+
+    expect(await screen.findByText('The roof is open again')).toBeOnTheScreen();
+  });
+
   it('keeps the other tabs usable', async () => {
     await renderCrash();
     await screen.findByText('This screen stopped working');

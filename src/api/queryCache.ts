@@ -1,20 +1,13 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import type { AccountStorage } from './accountStorage';
 import { isRefusal } from './ApiError';
+import { createCachePersister } from './cachePersister';
 import type { GetPath } from './operations';
 
 const STALE_TIME_MS = 10_000;
 const MAXIMUM_AGE_MS = 365 * 24 * 60 * 60 * 1000;
-/** Stays inside Android's 2 MB row limit even at 3 bytes a character. */
-const MAXIMUM_CHARACTER_COUNT = 600_000;
-
-type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -47,11 +40,7 @@ export function createPersistOptions(
   appVersion: string,
 ): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: 'query-cache',
-      serialize: serializeCache,
-    }),
+    persister: createCachePersister(storage),
     buster: appVersion,
     maxAge: MAXIMUM_AGE_MS,
     dehydrateOptions: {
@@ -59,33 +48,5 @@ export function createPersistOptions(
       shouldDehydrateQuery: (query) =>
         query.meta?.isPersisted === true && query.state.data !== undefined,
     },
-  };
-}
-
-/** Keeps the most recently fetched queries that fit into MAXIMUM_CHARACTER_COUNT. */
-export function serializeCache(client: PersistedClient): string {
-  let characterCount = 0;
-  const queries = client.clientState.queries
-    .map(trimQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter((query) => {
-      const nextCount = characterCount + JSON.stringify(query).length;
-      if (nextCount > MAXIMUM_CHARACTER_COUNT) return false;
-      characterCount = nextCount;
-      return true;
-    });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-}
-
-/** Keeps a paged list's first page, and the last good data of a query whose refetch failed. */
-function trimQuery(query: StoredQuery): StoredQuery {
-  const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
-  const data =
-    pages && pageParams
-      ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
-      : query.state.data;
-  return {
-    ...query,
-    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
   };
 }

@@ -33,7 +33,7 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
 
 /** The component of each route of one area. */
 export type ScreenMap<Routes extends ParamListBase> = {
-  [Name in keyof Routes & keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof Routes & keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 };
 
 declare global {

@@ -6,4 +6,5 @@ export const durationsMs = { instant: 120, imageFade: 150, fast: 180, normal: 24
 
 export const MINIMUM_TARGET_SIZE = 44;
 export const FIELD_HEIGHT = 52;
+export const HEADER_HEIGHT = 60;
 export const TAB_BAR_HEIGHT = 64;

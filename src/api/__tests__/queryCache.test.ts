@@ -2,9 +2,11 @@ import type { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
 import { setSession } from '@/stores/session';
+import { HOUR_MS } from '@/utils/time';
 import { getUser } from '@dev/fake-server/fixtures';
 
 import { createAccountStorage, eraseOtherAccounts } from '../accountStorage';
@@ -39,6 +41,46 @@ async function restoreCache(appVersion = '1.0.0') {
 beforeEach(() => {
   queryClient = createQueryClient();
   setSession({ token: 'token', user: guest });
+});
+
+describe('while the app runs', () => {
+  const waitForWrites = () => new Promise((resolve) => setImmediate(resolve));
+
+  async function changeQuery(key: string, data: unknown, options?: { isPersisted: boolean }) {
+    addQuery(key, data, options);
+    await waitForWrites();
+  }
+
+  beforeEach(() => {
+    persistQueryClientSubscribe({ queryClient, ...createPersistOptions(storage, '1.0.0') });
+  });
+
+  it('stores a change that directly follows another without delay', async () => {
+    await changeQuery('/tickets', []);
+
+    await changeQuery('/tickets', ['ticket']);
+
+    expect(await restoreCache()).toEqual({ '/tickets': ['ticket'] });
+  });
+
+  it('stores a change after the clock was set back', async () => {
+    await changeQuery('/tickets', []);
+    const getNow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - HOUR_MS);
+
+    await changeQuery('/tickets', ['ticket']);
+    getNow.mockRestore();
+
+    expect(await restoreCache()).toEqual({ '/tickets': ['ticket'] });
+  });
+
+  it('does not write when only a query that is not stored changes', async () => {
+    await changeQuery('/tickets', []);
+    const setItem = jest.spyOn(storage, 'setItem');
+
+    await changeQuery('/admin/users', [], { isPersisted: false });
+
+    expect(setItem).not.toHaveBeenCalled();
+  });
 });
 
 it('stores only the queries that opt in', async () => {

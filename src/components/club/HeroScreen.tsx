@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Image } from '@/api/schema';
 import { StackScreen } from '@/components/screen/StackScreen';
+import { useHeaderHeight } from '@/components/screen/useHeaderHeight';
 import { useScrollProps } from '@/components/screen/useScrollProps';
 import { YStack } from '@/components/ui/Stack';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -11,7 +11,6 @@ import { spacing } from '@/theme/metrics';
 
 import { ArtworkHero } from './ArtworkHero';
 
-const HEADER_HEIGHT = 60;
 const FALLBACK_ASPECT_RATIO = 1.6;
 
 interface HeroScreenProps {
@@ -34,13 +33,13 @@ export function HeroScreen({
   children,
   ...screenProps
 }: Readonly<HeroScreenProps>) {
-  const insets = useSafeAreaInsets();
+  const headerHeight = useHeaderHeight();
   const { width } = useWindowDimensions();
   const [isPastHero, setIsPastHero] = useState(false);
   // The offline banner would cover most of the artwork.
   const hasFloatingHeader = useIsOnline();
   const heroHeight = width / (image ? aspectRatio : FALLBACK_ASPECT_RATIO);
-  const overlayHeight = hasFloatingHeader ? insets.top + HEADER_HEIGHT : 0;
+  const overlayHeight = hasFloatingHeader ? headerHeight : 0;
   return (
     <StackScreen
       {...screenProps}

@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StackScreen } from '@/components/screen/StackScreen';
+import { useHeaderHeight } from '@/components/screen/useHeaderHeight';
 import { EdgeFade } from '@/components/ui/Artwork';
 import { IconButton } from '@/components/ui/IconButton';
 import { Theme, XStack, YStack } from '@/components/ui/Stack';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import type { QrScanner } from '@/hooks/useQrScanner';
 import { useServices } from '@/services/ServicesContext';
@@ -16,9 +15,6 @@ import type { ColorName } from '@/theme/colors';
 
 import { CameraProblem } from './CameraProblem';
 import { Viewfinder } from './Viewfinder';
-
-const HEADER_HEIGHT = 60;
-const OFFLINE_BANNER_HEIGHT = 66;
 
 /** Tells a panel that the screen explains why the camera is off. */
 export const HasCameraProblemContext = createContext(false);
@@ -46,8 +42,7 @@ export function ScannerScreen({
   const isActive = useIsScreenActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
-  const bannerHeight = useIsOnline() ? 0 : OFFLINE_BANNER_HEIGHT;
-  const headerHeight = useSafeAreaInsets().top + bannerHeight + HEADER_HEIGHT;
+  const headerHeight = useHeaderHeight();
   const hasProblem = permission === 'denied' || hasMountError;
   const isCameraOn = isActive && permission === 'granted' && !hasMountError;
 

@@ -7,11 +7,14 @@ import type { AppServices } from '@/services/types';
 
 import { StackScreen } from './StackScreen';
 
+interface ErrorBoundaryProps {
+  /** Renders nothing after a crash, for children that have no screen. */
+  isSilent?: boolean;
+  children: ReactNode;
+}
+
 /** Keeps a crash inside one route: the rest of the app, and a guest's ticket, stay reachable. */
-export class ErrorBoundary extends Component<
-  Readonly<{ children: ReactNode }>,
-  { hasError: boolean }
-> {
+export class ErrorBoundary extends Component<Readonly<ErrorBoundaryProps>, { hasError: boolean }> {
   static override contextType = ServicesContext;
 
   override state = { hasError: false };
@@ -25,11 +28,9 @@ export class ErrorBoundary extends Component<
   }
 
   override render() {
-    return this.state.hasError ? (
-      <CrashNotice onRetry={() => this.setState({ hasError: false })} />
-    ) : (
-      this.props.children
-    );
+    if (!this.state.hasError) return this.props.children;
+    if (this.props.isSilent) return null;
+    return <CrashNotice onRetry={() => this.setState({ hasError: false })} />;
   }
 }
 

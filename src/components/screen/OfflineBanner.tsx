@@ -4,7 +4,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Theme, XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { spacing } from '@/theme/metrics';
+import { textVariants } from '@/theme/typography';
 import { formatDayAndTime, getPhoneTimeZone } from '@/utils/time';
+
+const VERTICAL_PADDING = 9;
+
+/** Includes the margins, and assumes that neither line of text wraps. */
+export function getOfflineBannerHeight(fontScale: number): number {
+  const textHeight = textVariants.amount.lineHeight + textVariants.caption.lineHeight;
+  return textHeight * fontScale + 2 * (VERTICAL_PADDING + spacing.xs);
+}
 
 /** `savedAtMs` is the `dataUpdatedAt` of the screen's main query. */
 export function OfflineBanner({ savedAtMs }: Readonly<{ savedAtMs?: number }>) {
@@ -20,7 +30,7 @@ export function OfflineBanner({ savedAtMs }: Readonly<{ savedAtMs?: number }>) {
         marginHorizontal="$lg"
         marginVertical="$xs"
         paddingHorizontal="$lg"
-        paddingVertical={9}
+        paddingVertical={VERTICAL_PADDING}
         borderRadius="$tile"
         backgroundColor="$warning"
       >

@@ -7,6 +7,7 @@ import { EdgeFade } from '@/components/ui/Artwork';
 import { IconButton } from '@/components/ui/IconButton';
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { HEADER_HEIGHT } from '@/theme/metrics';
 
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFrame } from './ScreenFrame';
@@ -48,7 +49,7 @@ export function StackScreen({
         <XStack
           alignItems="center"
           gap="$sm"
-          minHeight={60}
+          minHeight={HEADER_HEIGHT}
           paddingHorizontal="$lg"
           pointerEvents="box-none"
         >

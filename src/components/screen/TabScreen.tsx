@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
+import { HEADER_HEIGHT, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics';
 
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFrame } from './ScreenFrame';
@@ -23,7 +23,7 @@ export function TabScreen({ title, headerAction, savedAtMs, children }: Readonly
     <ScreenFrame bottomInset={Math.max(insets.bottom, spacing.lg) + TAB_BAR_HEIGHT}>
       <YStack paddingTop={insets.top}>
         <OfflineBanner savedAtMs={savedAtMs} />
-        <XStack alignItems="center" gap="$sm" minHeight={60} paddingHorizontal="$lg">
+        <XStack alignItems="center" gap="$sm" minHeight={HEADER_HEIGHT} paddingHorizontal="$lg">
           <YStack flex={1}>
             {typeof title === 'string' ? (
               <Text role="heading" variant="tabTitle" numberOfLines={1}>

@@ -97,18 +97,25 @@ export function ListGroup({ children }: Readonly<{ children: ReactNode }>) {
   );
 }
 
-/** A label with its value, as on a receipt. */
+/** A label with its value, as on a receipt. A value that does not fit beside the label goes below it. */
 export function DetailRow({
   label,
   value,
   valueColor,
 }: Readonly<{ label: string; value: string; valueColor?: ColorName }>) {
   return (
-    <XStack {...ROW_LAYOUT} minHeight={48} accessible>
+    <XStack
+      accessible
+      flexWrap="wrap"
+      alignContent="center"
+      columnGap="$md"
+      minHeight={48}
+      paddingVertical="$md"
+    >
       <Text color="muted" flexShrink={1}>
         {label}
       </Text>
-      <YStack flexGrow={1} flexShrink={2}>
+      <YStack flexGrow={1} flexShrink={1}>
         <Text variant="bodyStrong" color={valueColor} textAlign="right">
           {value}
         </Text>

@@ -59,7 +59,7 @@ export function QrCountdown({ rotatesAtMs }: Readonly<{ rotatesAtMs: number }>) 
   const ringProps = { cx: 9, cy: 9, r: RING_RADIUS, fill: 'none', strokeWidth: 3 };
   return (
     <XStack alignItems="center" gap="$sm">
-      <Svg aria-hidden width={18} height={18}>
+      <Svg aria-hidden width={18} height={18} style={{ flexShrink: 0 }}>
         <Circle {...ringProps} stroke={colors.raised} />
         <Circle
           {...ringProps}

@@ -13,8 +13,7 @@ import {
   tonightTicket,
 } from '@dev/fake-server/responses/tickets';
 import { Refusal, type FakeResponses } from '@dev/fake-server/types';
-import { press, restartApp, setNetworkConnected } from '@test/renderApp';
-import { renderGuestApp } from '@test/renderGuestApp';
+import { press, renderApp, restartApp, setNetworkConnected } from '@test/renderApp';
 
 const PAYLOADS_OPERATION = 'GET /tickets/{id}/qr-payloads';
 
@@ -41,8 +40,7 @@ async function refreshTickets(server: FakeServer, tickets: Ticket[]): Promise<vo
   await act(async () => scrollView?.props.refreshControl.props.onRefresh());
 }
 
-const renderCheckIn = (responses: FakeResponses) =>
-  renderGuestApp({ route: ['CheckIn'], responses });
+const renderCheckIn = (responses: FakeResponses) => renderApp({ route: ['CheckIn'], responses });
 
 describe('Check-in screen', () => {
   it('shows an event from 23:00 to 06:00 at 01:30', async () => {
@@ -100,7 +98,7 @@ describe('Check-in screen', () => {
 
 describe('entry code prefetch', () => {
   it('stores the codes of every ticket and confirmed booking, nearest first', async () => {
-    await renderGuestApp();
+    await renderApp();
 
     await waitUntilStored([tonightTicket.id, laterTicket.id, confirmedBooking.id]);
   });
@@ -111,7 +109,7 @@ describe('entry code prefetch', () => {
       id: `ticket-${index}`,
     }));
 
-    await renderGuestApp({ responses: createResponses([laterTicket, ...tickets]) });
+    await renderApp({ responses: createResponses([laterTicket, ...tickets]) });
 
     await waitUntilStored(tickets.map(({ id }) => id));
   });
@@ -124,7 +122,7 @@ describe('entry code prefetch', () => {
       )
       .mockReturnValueOnce(new Refusal('INTERNAL_ERROR', 500));
 
-    await renderGuestApp({
+    await renderApp({
       responses: { ...createResponses([laterTicket]), [PAYLOADS_OPERATION]: respond },
     });
 
@@ -132,7 +130,7 @@ describe('entry code prefetch', () => {
   });
 
   it('continues after a ticket that the server refuses', async () => {
-    await renderGuestApp({
+    await renderApp({
       responses: {
         ...createResponses([tonightTicket, laterTicket]),
         [PAYLOADS_OPERATION]: ({ id }) =>
@@ -144,7 +142,7 @@ describe('entry code prefetch', () => {
   });
 
   it('does not fetch stored codes again after a restart', async () => {
-    const { server, services } = await renderGuestApp({
+    const { server, services } = await renderApp({
       responses: createResponses([tonightTicket]),
     });
     await waitUntilStored([tonightTicket.id]);
@@ -179,7 +177,7 @@ describe('entry code prefetch', () => {
 
   it('says offline when the stored code appears', async () => {
     const admissionStartMs = Date.parse('2099-06-12T20:30:00+02:00');
-    await renderGuestApp({
+    await renderApp({
       route: ['Ticket', { ticketId: laterTicket.id }],
       responses: {
         ...createResponses([laterTicket]),
@@ -196,7 +194,7 @@ describe('entry code prefetch', () => {
   });
 
   it('fetches a code when no stored series covers the current time', async () => {
-    const { server } = await renderGuestApp({
+    const { server } = await renderApp({
       route: ['Ticket', { ticketId: laterTicket.id }],
       responses: createResponses([laterTicket]),
     });

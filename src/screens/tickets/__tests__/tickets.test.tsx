@@ -4,8 +4,7 @@ import type { Ticket } from '@/api/schema';
 import { getUser } from '@dev/fake-server/fixtures';
 import { ticketOffer, tonightTicket } from '@dev/fake-server/responses/tickets';
 import { Refusal, type FakeResponses } from '@dev/fake-server/types';
-import { press, setAppState, typeText } from '@test/renderApp';
-import { renderGuestApp } from '@test/renderGuestApp';
+import { press, renderApp, setAppState, typeText } from '@test/renderApp';
 
 const EMAIL_LABEL = 'Your friend’s e-mail';
 
@@ -17,10 +16,10 @@ const pendingTicket: Ticket = {
 };
 
 const renderTicketsTab = (responses?: FakeResponses) =>
-  renderGuestApp({ route: ['Tabs', { screen: 'Tickets' }], responses });
+  renderApp({ route: ['Tabs', { screen: 'Tickets' }], responses });
 
 const renderTicket = (...tickets: [Ticket, ...Ticket[]]) =>
-  renderGuestApp({
+  renderApp({
     route: ['Ticket', { ticketId: tickets[0].id }],
     responses: { 'GET /tickets': { tickets, offers: [] } },
   });
@@ -133,7 +132,7 @@ describe('Ticket screen', () => {
 
 describe('VIP pass', () => {
   it('shows the party size and the remaining minimum spend', async () => {
-    await renderGuestApp({ route: ['VipPass', { bookingId: 'booking-1' }] });
+    await renderApp({ route: ['VipPass', { bookingId: 'booking-1' }] });
 
     await screen.findByLabelText('Entry code');
 
