@@ -38,6 +38,8 @@ exports.createBaseConfig = (rootDirectory) => ({
     ].map((permission) => `android.permission.${permission}`),
   },
   plugins: [
+    // The first plugin's changes are applied last.
+    `${rootDirectory}/plugins/withoutPushEntitlement`,
     [
       'expo-splash-screen',
       {

@@ -1,5 +1,6 @@
 import '@/i18n';
 
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
@@ -26,7 +27,7 @@ interface AppProps {
 }
 
 export function App({ services, children }: Readonly<AppProps>) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...MaterialIcons.font });
   const isRestored = useStoredState(services);
   const pendingLink = usePendingLink(services);
   const userId = useSessionStore((state) => state.session?.user.id);

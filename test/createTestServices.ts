@@ -35,7 +35,11 @@ export function createTestServices(server: FakeServer) {
       presentation: 'dialog' as const,
       pickValue: jest.fn<Promise<string | null>, [string, string]>(),
     },
-    display: { brighten: jest.fn(() => restoreDisplay), keepAwake: jest.fn(() => restoreDisplay) },
+    display: {
+      brighten: jest.fn(() => restoreDisplay),
+      keepAwake: jest.fn(() => restoreDisplay),
+      setAppearance: jest.fn(),
+    },
     system: {
       openSettings: jest.fn(async () => {}),
       openUrl: jest.fn(async () => {}),

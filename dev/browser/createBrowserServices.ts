@@ -31,7 +31,7 @@ export function createBrowserServices(apiPort: string): Partial<AppServices> {
       deleteItem: async (key) => localStorage.removeItem(key),
     },
     playHaptic: doNothing,
-    display: { brighten: () => doNothing, keepAwake: () => doNothing },
+    display: { brighten: () => doNothing, keepAwake: () => doNothing, setAppearance: doNothing },
     camera: browserCamera,
     datePicker: browserDatePicker,
     imageService: browserImageService,

@@ -90,6 +90,12 @@ describe('offline', () => {
   });
 });
 
+it('gives the system’s keyboard and dialogs the app’s theme', async () => {
+  const { services } = await renderApp();
+
+  expect(services.display.setAppearance).toHaveBeenLastCalledWith('dark');
+});
+
 describe('sign-out', () => {
   it('erases the account’s session, storage and socket', async () => {
     const { server, services } = await renderApp();

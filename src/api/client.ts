@@ -34,7 +34,8 @@ export function createApiClient(services: AppServices, userId: string | undefine
       });
     }
 
-    recordServerTime(Date.parse(headers.get('Date') ?? ''));
+    // A response with an ETag can come from the system's HTTP cache, with the date of its first fetch.
+    if (!headers.has('ETag')) recordServerTime(Date.parse(headers.get('Date') ?? ''));
     const renewedToken = headers.get('X-Renewed-Token');
     if (userId && renewedToken) updateSession(userId, { token: renewedToken });
     if (status < 400) return new Response(text || null, { status });

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Appearance } from '@/stores/preferences';
+
 import type { ImageService } from './imageService';
 import type { PaymentService } from './paymentService';
 import type { ReminderScheduler } from './reminderScheduler';
@@ -71,6 +73,8 @@ export interface Display {
   brighten: () => () => void;
   /** Keeps the screen awake. The result undoes it. */
   keepAwake: () => () => void;
+  /** Sets the theme of what the system draws for the app: the keyboard, dialogs and the navigation bar. */
+  setAppearance: (appearance: Appearance) => void;
 }
 
 export type HapticPattern = 'selection' | 'success' | 'warning' | 'error';

@@ -1,4 +1,5 @@
 import { useConnectivityStore } from '@/stores/connectivity';
+import { useServerClockStore } from '@/stores/serverClock';
 import { setSession, useSessionStore } from '@/stores/session';
 import { createFakeServer } from '@dev/fake-server/createFakeServer';
 import { getUser } from '@dev/fake-server/fixtures';
@@ -104,4 +105,12 @@ describe('token', () => {
     await expect(api.GET('/wallet')).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
     expect(getToken()).toBe(otherSession.token);
   });
+});
+
+it('does not set the server clock from a cacheable response', async () => {
+  const headers = { Date: 'Sat, 01 Jan 2000 00:00:00 GMT', ETag: 'W/"1"' };
+
+  await createClient(async () => new Response('[]', { headers })).GET('/venues');
+
+  expect(useServerClockStore.getState().offsetMs).toBe(0);
 });

@@ -1,6 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageContentPosition } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Image as ApiImage } from '@/api/schema';
@@ -24,7 +25,7 @@ interface ArtworkProps extends Omit<StackProps, 'children'> {
   children?: ReactNode;
 }
 
-/** An image from the server, or the brand's fallback. It is decorative, and takes a stack's style props. */
+/** An image from the server, or the brand's fallback until the next reconnect. It is decorative, and takes a stack's style props. */
 export function Artwork({
   image,
   resolution = 'thumbnail',
@@ -35,6 +36,11 @@ export function Artwork({
 }: Readonly<ArtworkProps>) {
   const { apiUrl } = useServices();
   const [failedPaths, setFailedPaths] = useState<string[]>([]);
+  useEffect(() => {
+    if (failedPaths.length === 0) return;
+    return onlineManager.subscribe((isOnline) => isOnline && setFailedPaths([]));
+  }, [failedPaths]);
+
   // Offline, the thumbnail is often cached when the full image is not.
   const candidatePaths =
     resolution === 'full' ? [image?.path, image?.thumbnailPath] : [image?.thumbnailPath];

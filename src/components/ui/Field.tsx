@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { FIELD_HEIGHT } from '@/theme/metrics';
 
@@ -82,7 +83,10 @@ export function PickerField({
           {...getFieldFrameStyle(Boolean(fieldProps.error))}
           flex={1}
           label={`${fieldProps.label}: ${text}`}
-          onPress={onPress}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
         >
           <Text flex={1} color={valueText ? 'text' : 'muted'} numberOfLines={2}>
             {text}

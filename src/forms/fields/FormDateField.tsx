@@ -2,7 +2,6 @@ import { useThemeName } from '@tamagui/core';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { PickerField, type FieldProps } from '@/components/ui/Field';
@@ -36,7 +35,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   const value: string = field.value;
 
   async function openPicker() {
-    Keyboard.dismiss();
     if (datePicker.presentation === 'inline') return setDraftValue(value || suggestedValue);
     const pickedValue = await datePicker.pickValue(mode, value || suggestedValue);
     if (pickedValue) field.onChange(pickedValue);

@@ -1,13 +1,14 @@
 import * as Brightness from 'expo-brightness';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 
 import type { Display } from '../types';
 
 // Brightness changes run in order, so that one screen never saves another's raised level as the original.
 let lastChange: Promise<void> = Promise.resolve();
 let brightenedCount = 0;
+let isRaised = false;
 let originalBrightness = 1;
 
 function enqueueChange(change: () => Promise<void>): void {
@@ -26,6 +27,14 @@ function restoreBrightness(): Promise<void> {
     : Brightness.setBrightnessAsync(originalBrightness);
 }
 
+/** iOS keeps an app's brightness after the user leaves, and ignores changes from the background, so `inactive` restores it. */
+function syncBrightness(): void {
+  const shouldRaise = brightenedCount > 0 && AppState.currentState === 'active';
+  if (shouldRaise === isRaised) return;
+  isRaised = shouldRaise;
+  enqueueChange(shouldRaise ? raiseBrightness : restoreBrightness);
+}
+
 function keepAwake(): () => void {
   const tag = randomUUID();
   enqueueChange(() => activateKeepAwakeAsync(tag));
@@ -34,13 +43,20 @@ function keepAwake(): () => void {
 
 function brighten(): () => void {
   const allowSleep = keepAwake();
+  const subscription = AppState.addEventListener('change', syncBrightness);
   brightenedCount += 1;
-  if (brightenedCount === 1) enqueueChange(raiseBrightness);
+  syncBrightness();
   return () => {
     allowSleep();
+    subscription.remove();
     brightenedCount -= 1;
-    if (brightenedCount === 0) enqueueChange(restoreBrightness);
+    syncBrightness();
   };
 }
 
-export const deviceDisplay: Display = { brighten, keepAwake };
+export const deviceDisplay: Display = {
+  brighten,
+  keepAwake,
+  setAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+};

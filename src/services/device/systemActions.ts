@@ -1,10 +1,13 @@
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { File, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { SystemActions } from '../types';
+
+/** The system's event editor runs outside the app on Android, and on iOS from version 17. */
+const needsCalendarPermission = () => Platform.OS === 'ios' && parseInt(Platform.Version, 10) < 17;
 
 export const deviceSystemActions: SystemActions = {
   openSettings: Linking.openSettings,
@@ -20,6 +23,8 @@ export const deviceSystemActions: SystemActions = {
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
   async addToCalendar(entry) {
+    // After a refusal, the next call rejects.
+    if (needsCalendarPermission()) await requestCalendarPermissionsAsync();
     await createEventInCalendarAsync(entry);
   },
 };
