@@ -96,7 +96,7 @@ describe('Ticket screen', () => {
   });
 
   it('says when a linked ticket is not the guest’s', async () => {
-    await renderGuestApp({ route: ['Ticket', { ticketId: 'ticket-unknown' }] });
+    await renderApp({ route: ['Ticket', { ticketId: 'ticket-unknown' }] });
 
     expect(await screen.findByText('This ticket isn’t in your account')).toBeOnTheScreen();
   });
