@@ -26,6 +26,7 @@ interface OrderRequest<Input> {
   totalCents: number;
   idempotencyKey: string;
   createdAtMs: number;
+  isResend?: boolean;
 }
 
 /** RATE_LIMITED precedes the key's lookup, so it says nothing about an earlier attempt. */
@@ -74,6 +75,7 @@ export function useOrderSubmission<Input>(
 
   function findUnresolvedRequest(): OrderRequest<Input> | undefined {
     if (mutation.isError && !isFinalRefusal(mutation.error)) return mutation.variables;
+    if (mutation.isPending && mutation.variables.isResend) return mutation.variables;
     if (!mutation.isIdle || !query.data) return undefined;
     return nowMs - query.data.createdAtMs < MAXIMUM_STORED_AGE_MS ? query.data : undefined;
   }
@@ -97,7 +99,8 @@ export function useOrderSubmission<Input>(
       }),
     unresolvedOrder: unresolvedRequest && {
       totalCents: unresolvedRequest.totalCents,
-      resend: () => sendRequest(unresolvedRequest),
+      isResending: mutation.isPending,
+      resend: () => sendRequest({ ...unresolvedRequest, isResend: true }),
       discard: () => void discardRequest(),
     },
   };

@@ -58,7 +58,12 @@ function CardProgressState({ cardProgress }: Readonly<{ cardProgress: CardProgre
   );
 }
 
-function UnresolvedOrderState({ totalCents, resend, discard }: Readonly<UnresolvedOrder>) {
+function UnresolvedOrderState({
+  totalCents,
+  isResending,
+  resend,
+  discard,
+}: Readonly<UnresolvedOrder>) {
   const { t } = useTranslation();
   return (
     <>
@@ -68,8 +73,13 @@ function UnresolvedOrderState({ totalCents, resend, discard }: Readonly<Unresolv
         title={t('checkout.unresolvedOrder.title')}
         message={t('checkout.unresolvedOrder.message', { amount: formatCents(totalCents) })}
       />
-      <Button label={t('common.retry')} onPress={resend} />
-      <Button label={t('checkout.unresolvedOrder.discard')} variant="plain" onPress={discard} />
+      <Button label={t('common.retry')} isLoading={isResending} onPress={resend} />
+      <Button
+        label={t('checkout.unresolvedOrder.discard')}
+        variant="plain"
+        isDisabled={isResending}
+        onPress={discard}
+      />
     </>
   );
 }

@@ -58,6 +58,18 @@ describe('an order without a known outcome', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
+  test('keeps the form hidden during the resend', async () => {
+    const { server } = await placeUnresolvedOrder();
+    let resolveOrder: (order: Order) => void;
+    const response = new Promise<Order>((resolve) => (resolveOrder = resolve));
+    server.setResponses({ [ORDER]: () => response });
+    await press('Try again');
+
+    expect(screen.queryByRole('button', { name: 'Quantity: increase' })).toBeNull();
+    await act(async () => resolveOrder(paidOrder));
+    await screen.findByText('Your ticket is ready.');
+  });
+
   test('stays unresolved when the resend is rate-limited', async () => {
     const { server } = await placeUnresolvedOrder();
     server.setResponses({ [ORDER]: new Refusal('RATE_LIMITED', 429) });
