@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Reward, Wallet } from '@/api/schema';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +13,9 @@ import { formatCoins } from '@/utils/walletTransaction';
 
 import { rewardIcons } from './rewardIcons';
 
+/** The action wraps to a line of its own before the title gets narrower than this. */
+const MINIMUM_TITLE_WIDTH = 80;
+
 interface RewardRowProps {
   reward: Reward;
   wallet: Wallet | undefined;
@@ -22,6 +26,7 @@ interface RewardRowProps {
 export function RewardRow({ reward, wallet, onRedeem }: Readonly<RewardRowProps>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { fontScale } = useWindowDimensions();
   const { title, icon, coinCost } = reward;
   const action =
     wallet && wallet.coinBalance < coinCost ? (
@@ -48,9 +53,15 @@ export function RewardRow({ reward, wallet, onRedeem }: Readonly<RewardRowProps>
       />
     );
   return (
-    <XStack alignItems="center" gap="$md" paddingVertical="$lg">
+    <XStack
+      alignItems="center"
+      justifyContent="flex-end"
+      flexWrap="wrap"
+      gap="$md"
+      paddingVertical="$lg"
+    >
       <IconCircle name={rewardIcons[icon]} size={44} color="coin" fill="coinTonal" />
-      <YStack accessible flex={1}>
+      <YStack accessible flex={1} minWidth={MINIMUM_TITLE_WIDTH * fontScale}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="coin">
           {formatCoins(t, coinCost)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { StickyFooter } from '@/components/screen/StickyFooter';
 import { Button } from '@/components/ui/Button';
@@ -12,8 +12,11 @@ import { formatPrice } from '@/utils/sale';
 
 import { PaymentNotice, type PaymentNoticeProps } from './PaymentNotice';
 
+/** Below this window height, divided by the font scale, the summary would leave no room for the form. */
+const SUMMARY_MINIMUM_HEIGHT = 480;
+
 interface PaymentFooterProps extends PaymentNoticeProps {
-  /** Labels the total, which gives way to the keyboard. Without it, no total shows. */
+  /** Labels the total, which gives way to the keyboard and to large text. Without it, no total shows. */
   summary?: { title: string; detail: string };
   submitLabel: string;
   isDisabled?: boolean;
@@ -34,6 +37,8 @@ export function PaymentFooter({
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isKeyboardOpen = useIsKeyboardOpen();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForSummary = !isKeyboardOpen && height / fontScale >= SUMMARY_MINIMUM_HEIGHT;
   const { method, missingCents, isWalletBlocked } = choice;
   const needsTopUp = method === 'wallet' && missingCents > 0 && !isWalletBlocked;
 
@@ -47,7 +52,7 @@ export function PaymentFooter({
   return (
     <StickyFooter>
       <PaymentNotice payment={payment} choice={choice} offlineText={offlineText} />
-      {summary && !isKeyboardOpen && (
+      {summary && hasRoomForSummary && (
         <XStack accessible alignItems="center" gap="$md">
           <YStack flex={1}>
             <Text variant="bodyStrong">{summary.title}</Text>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { VipBooking, VipBookingStatus } from '@/api/schema';
 import { FlyerThumbnail } from '@/components/events/EventBanner';
@@ -15,6 +16,9 @@ import { hasEnded } from '@/utils/event';
 import { formatTime } from '@/utils/time';
 
 import { VipBookingTerms } from './VipBookingTerms';
+
+/** Below this window width, divided by the font scale, the two buttons do not fit one row. */
+const ROW_MINIMUM_WIDTH = 280;
 
 const tonesByStatus: Record<VipBookingStatus, BadgeTone> = {
   pendingPayment: 'warning',
@@ -38,6 +42,8 @@ export function VipBookingCard({ booking, onShowPass, onCancel }: Readonly<VipBo
   const isOnline = useIsOnline();
   const isOver = hasEnded(event, useServerTime());
   const hasPass = status === 'confirmed' && !isOver;
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = hasPass && width / fontScale >= ROW_MINIMUM_WIDTH;
   const labelValues = { area: booking.areaName, event: event.title };
   return (
     <Card padding={0}>
@@ -62,14 +68,13 @@ export function VipBookingCard({ booking, onShowPass, onCancel }: Readonly<VipBo
       <YStack gap="$md" padding="$lg">
         <VipBookingTerms booking={booking} isOver={isOver} />
         {(hasPass || booking.isCancellable) && (
-          <XStack gap="$sm">
+          <YStack flexDirection={isRow ? 'row' : 'column'} gap="$sm">
             {booking.isCancellable && (
               <Button
                 label={t('vip.cancel.action')}
                 accessibleLabel={t('vip.cancel.actionLabel', labelValues)}
                 variant="secondary"
                 size="medium"
-                flex={hasPass ? undefined : 1}
                 isDisabled={!isOnline}
                 onPress={onCancel}
               />
@@ -80,11 +85,11 @@ export function VipBookingCard({ booking, onShowPass, onCancel }: Readonly<VipBo
                 accessibleLabel={t('vip.showPassLabel', labelValues)}
                 icon="qr-code-2"
                 size="medium"
-                flex={1}
+                flex={isRow ? 1 : undefined}
                 onPress={onShowPass}
               />
             )}
-          </XStack>
+          </YStack>
         )}
       </YStack>
     </Card>
