@@ -32,7 +32,7 @@ export function ConflictSheet({
             variant="destructive"
             onPress={onOverwrite}
           />
-          <Button label={t('adminContent.discard.cancel')} variant="plain" onPress={onClose} />
+          <Button label={t('common.keepEditing')} variant="plain" onPress={onClose} />
         </>
       }
     >

@@ -6,7 +6,7 @@ import { ConflictSheet } from '@/components/admin-content/ConflictSheet';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { StackScreen } from '@/components/screen/StackScreen';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { ListGroup } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { YStack } from '@/components/ui/Stack';
@@ -62,17 +62,11 @@ export function Editor({
         ) : null}
       </ScreenScroll>
       {conflict && <ConflictSheet {...conflict} />}
-      {guard.isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={t('adminContent.discard.title')}
-          message={t('adminContent.discard.message')}
-          confirmLabel={t('adminContent.discard.confirm')}
-          cancelLabel={t('adminContent.discard.cancel')}
-          onConfirm={guard.confirmDiscard}
-          onClose={guard.cancelDiscard}
-        />
-      )}
+      <DiscardDialog
+        guard={guard}
+        title={t('adminContent.discard.title')}
+        message={t('adminContent.discard.message')}
+      />
     </StackScreen>
   );
 }

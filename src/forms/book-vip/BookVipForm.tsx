@@ -6,13 +6,14 @@ import type { EventVipAreas, VipBookingInput } from '@/api/schema';
 import { PaymentFooter } from '@/components/payment/PaymentFooter';
 import { PaymentMethodPicker } from '@/components/payment/PaymentMethodPicker';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Section } from '@/components/ui/Section';
 import { YStack } from '@/components/ui/Stack';
 import { DepositTerms } from '@/components/vip/DepositTerms';
-import { DiscardNoteGuard } from '@/components/vip/DiscardNoteGuard';
 import { VipAreaOption } from '@/components/vip/VipAreaOption';
 import { FormTextField } from '@/forms/fields/FormTextField';
 import { useSchemaForm } from '@/forms/useSchemaForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { Payment } from '@/hooks/usePayment';
 import { usePaymentMethod } from '@/hooks/usePaymentMethod';
 import { formatCents } from '@/utils/money';
@@ -53,6 +54,7 @@ export function BookVipForm({
   const choice = usePaymentMethod(selectedArea?.depositCents ?? 0);
   const hasDeposit = choice.totalCents > 0;
   const isSent = Boolean(payment.isSubmitting || payment.unresolvedOrder || payment.cardProgress);
+  const guard = useDiscardGuard(note.trim() !== '' && !isSent);
   const validatePartySize = () => void trigger('partySize');
 
   function getSubmitLabel(): string {
@@ -105,7 +107,11 @@ export function BookVipForm({
         {hasDeposit && <DepositTerms offer={offer} />}
         <PaymentMethodPicker choice={choice} />
       </ScreenScroll>
-      <DiscardNoteGuard hasUnsentNote={note.trim() !== '' && !isSent} />
+      <DiscardDialog
+        guard={guard}
+        title={t('vip.discard.title')}
+        message={t('vip.discard.message')}
+      />
       <PaymentFooter
         payment={payment}
         choice={choice}

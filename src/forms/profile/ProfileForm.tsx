@@ -4,7 +4,7 @@ import { object } from 'yup';
 
 import type { ProfileInput, User } from '@/api/schema';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { DetailRow, ListGroup } from '@/components/ui/ListRow';
 import { ErrorNotice, Notice, OfflineNotice } from '@/components/ui/Notice';
 import { YStack } from '@/components/ui/Stack';
@@ -77,17 +77,11 @@ export function ProfileForm({
         isDisabled={!isOnline}
         onPress={handleSubmit((profile) => onSubmit(profile))}
       />
-      {guard.isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          title={t('more.profile.discardTitle')}
-          message={t('more.profile.discardMessage')}
-          confirmLabel={t('more.profile.discard')}
-          cancelLabel={t('more.profile.keepEditing')}
-          onConfirm={guard.confirmDiscard}
-          onClose={guard.cancelDiscard}
-        />
-      )}
+      <DiscardDialog
+        guard={guard}
+        title={t('more.profile.discardTitle')}
+        message={t('more.profile.discardMessage')}
+      />
     </YStack>
   );
 }

@@ -7,8 +7,6 @@ export const adminContent = {
   discard: {
     title: 'Discard changes?',
     message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   conflict: {
     title: 'Changed meanwhile',

@@ -18,6 +18,8 @@ export const common = {
   delete: 'Delete',
   deleteDigit: 'Delete last digit',
   done: 'Done',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   optional: '(optional)',
   retry: 'Try again',
   save: 'Save',

@@ -31,8 +31,6 @@ export const more = {
     account: 'Account',
     discardTitle: 'Discard your new name?',
     discardMessage: 'It hasn’t been saved yet.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   signOutEverywhere: {
     action: 'Sign out everywhere',

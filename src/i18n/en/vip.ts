@@ -35,8 +35,6 @@ export const vip = {
   discard: {
     title: 'Discard this request?',
     message: 'Your request and its note haven’t been sent.',
-    confirm: 'Discard',
-    keep: 'Keep editing',
   },
   bookingsTitle: 'VIP bookings',
   bookTable: 'Book a table',
