@@ -38,25 +38,6 @@ export function describeRefund(t: TFunction, adminOrder: AdminOrder): string {
     .join(' ');
 }
 
-export type CancellationImpact = ReturnType<typeof calculateCancellationImpact>;
-
-/** Sums up what cancelling the event of `orders` voids and refunds. */
-export function calculateCancellationImpact(orders: readonly Order[]) {
-  const paidOrders = orders.filter(isRefundable);
-  const ticketOrders = paidOrders.filter(({ kind }) => kind === 'tickets');
-  const depositOrders = paidOrders.filter(({ kind }) => kind === 'vipDeposit');
-  return {
-    ticketCount: ticketOrders.reduce((sum, { quantity }) => sum + quantity, 0),
-    ticketRefundCents: sumTotalCents(ticketOrders),
-    depositCount: depositOrders.length,
-    depositRefundCents: sumTotalCents(depositOrders),
-    totalRefundCents: sumTotalCents(paidOrders),
-  };
-}
-
-const sumTotalCents = (orders: readonly Order[]) =>
-  orders.reduce((sum, { totalCents }) => sum + totalCents, 0);
-
 export const hasStock = ({ stock, sold }: AdminTicketType): boolean => sold < stock;
 
 /** Returns the reason why the event takes no complimentary tickets, if there is one. */

@@ -1,4 +1,10 @@
-import type { AdminOrder, AdminUser, BlockedWallet, VipRequest } from '@/api/schema';
+import type {
+  AdminOrder,
+  AdminUser,
+  BlockedWallet,
+  EventCancellation,
+  VipRequest,
+} from '@/api/schema';
 import { DAY_MS, HOUR_MS } from '@/utils/time';
 
 import { createInstant, getUser, laterEvent, tonightEvent, users } from '../fixtures';
@@ -49,6 +55,15 @@ export const adminOrder: AdminOrder = {
     totalCents: 3600,
     createdAt: createInstant(-DAY_MS),
   },
+};
+
+export const eventCancellation: EventCancellation = {
+  ticketCount: 2,
+  ticketRefundCents: 3600,
+  depositCount: 1,
+  depositRefundCents: 10000,
+  totalRefundCents: 13600,
+  remainingOrderCount: 2,
 };
 
 export const blockedWallet: BlockedWallet = {
@@ -105,7 +120,8 @@ export const adminOperationsResponses: FakeResponses = {
     quantity: body.quantity,
     totalCents: 0,
   }),
-  'POST /admin/events/{id}/cancel': { remainingOrderCount: 0 },
+  'GET /admin/events/{id}/cancellation': eventCancellation,
+  'POST /admin/events/{id}/cancel': eventCancellation,
   'GET /admin/users': ({ query }) => ({
     items: adminUsers.filter(({ role }) => role === (query.role ?? role)),
   }),

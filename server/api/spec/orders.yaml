@@ -198,7 +198,7 @@ paths:
       summary: Refunds a paid order and voids its tickets or VIP booking.
       description: |
         `refundedTo` tells where the money went. Refusals: `ORDER_NOT_PAID`, `ORDER_ALREADY_REFUNDED`,
-        `TOPUP_NOT_REFUNDABLE` (pay out the wallet instead).
+        `TOPUP_NOT_REFUNDABLE` (pay out the wallet instead), `WALLET_CLOSED` (the money would go to a deleted account).
       x-roles: [admin]
       responses:
         '200':
@@ -237,12 +237,26 @@ paths:
       operationId: cancelEvent
       summary: Cancels an event and starts refunding its orders.
       description: |
-        Sales and scans stop at once; the refunds follow in the background. A repeated call reports the
-        progress. Refusals: `EVENT_ENDED`, `DRAFT_NOT_CANCELLABLE` (delete it instead).
+        Sales and scans stop at once; the refunds follow in the background. Safe to
+        repeat. Refusals: `EVENT_ENDED`, `DRAFT_NOT_CANCELLABLE` (delete it instead).
       x-roles: [admin]
       responses:
         '200':
           description: The event is cancelled.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EventCancellation' }
+        default: { $ref: '#/components/responses/Refusal' }
+  /admin/events/{id}/cancellation:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getEventCancellation
+      summary: Sums up what cancelling an event refunds, or what a cancellation has yet to refund.
+      x-roles: [admin]
+      responses:
+        '200':
+          description: The totals of the event's paid orders.
           content:
             application/json:
               schema: { $ref: '#/components/schemas/EventCancellation' }
@@ -368,8 +382,13 @@ components:
         quantity: { type: integer, minimum: 1, maximum: 10 }
     EventCancellation:
       type: object
-      required: [remainingOrderCount]
+      required: [ticketCount, ticketRefundCents, depositCount, depositRefundCents, totalRefundCents, remainingOrderCount]
       properties:
+        ticketCount: { type: integer }
+        ticketRefundCents: { type: integer }
+        depositCount: { type: integer }
+        depositRefundCents: { type: integer }
+        totalRefundCents: { type: integer }
         remainingOrderCount:
           type: integer
           description: The orders that are not yet refunded or released.

@@ -199,7 +199,9 @@ paths:
     post:
       operationId: declineVipBooking
       summary: Declines a requested or confirmed booking, and refunds its deposit to the wallet.
-      description: 'Safe to repeat. Refusal: `VIP_BOOKING_CLOSED` (unpaid, cancelled or checked in).'
+      description: |
+        Safe to repeat. Refusals: `VIP_BOOKING_CLOSED` (unpaid, cancelled or checked in), `WALLET_CLOSED` (the
+        guest's account is deleted).
       x-roles: [admin]
       responses:
         '200':

@@ -78,6 +78,12 @@ func (s *server) IssueComplimentaryTickets(c *gin.Context, params api.IssueCompl
 	})
 }
 
+func (s *server) GetEventCancellation(c *gin.Context, eventID uuid.UUID) {
+	respond(c, http.StatusOK, func(ctx context.Context) (api.EventCancellation, error) {
+		return s.Orders.GetEventCancellation(ctx, eventID)
+	})
+}
+
 func (s *server) CancelEvent(c *gin.Context, eventID uuid.UUID) {
 	respond(c, http.StatusOK, func(ctx context.Context) (api.EventCancellation, error) {
 		return s.Orders.CancelEvent(ctx, getActor(c).ID, eventID)

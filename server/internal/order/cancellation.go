@@ -29,9 +29,31 @@ func (s *Service) CancelEvent(ctx context.Context, adminID, eventID uuid.UUID) (
 				return cancellation, err
 			}
 		}
-		cancellation.RemainingOrderCount, err = tx.CountOpenEventOrders(ctx, eventID)
-		return cancellation, err
+		return sumOpenOrders(ctx, tx.Queries, eventID)
 	})
+}
+
+// GetEventCancellation returns what cancelling an event refunds, or has yet to refund.
+func (s *Service) GetEventCancellation(ctx context.Context, eventID uuid.UUID) (api.EventCancellation, error) {
+	if _, err := event.GetSummary(ctx, s.db.Queries, eventID); err != nil {
+		return api.EventCancellation{}, err
+	}
+	return sumOpenOrders(ctx, s.db.Queries, eventID)
+}
+
+func sumOpenOrders(ctx context.Context, queries *sqlc.Queries, eventID uuid.UUID) (api.EventCancellation, error) {
+	sums, err := queries.SumOpenEventOrders(ctx, eventID)
+	if err != nil {
+		return api.EventCancellation{}, fmt.Errorf("sum open orders of event %s: %w", eventID, err)
+	}
+	return api.EventCancellation{
+		TicketCount:         sums.TicketCount,
+		TicketRefundCents:   sums.TicketCents,
+		DepositCount:        sums.DepositCount,
+		DepositRefundCents:  sums.DepositCents,
+		TotalRefundCents:    sums.TicketCents + sums.DepositCents,
+		RemainingOrderCount: sums.OrderCount,
+	}, nil
 }
 
 func (s *Service) startCancellation(ctx context.Context, tx *database.Tx, adminID uuid.UUID, summary api.EventSummary) error {

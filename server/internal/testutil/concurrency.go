@@ -4,6 +4,9 @@ import (
 	"encoding/json"
 	"net/http"
 	"sync"
+	"time"
+
+	"github.com/stretchr/testify/require"
 
 	"nightjar/api"
 )
@@ -38,4 +41,14 @@ func CountOutcomes(responses []Response) map[api.ErrorCode]int {
 		countsByCode[refusal.Code]++
 	}
 	return countsByCode
+}
+
+// WaitForBlockedTransaction returns once a transaction of this test's database waits for a row lock
+// or an advisory lock.
+func (s *Server) WaitForBlockedTransaction() {
+	s.t.Helper()
+	require.Eventually(s.t, func() bool {
+		return s.QueryInt(`SELECT count(*) FROM pg_stat_activity
+			WHERE datname = current_database() AND wait_event IN ('transactionid', 'advisory')`) > 0
+	}, 5*time.Minute, 10*time.Millisecond)
 }

@@ -43,6 +43,13 @@ export function EventActions({ adminEvent, onDuplicated }: Readonly<EventActions
               onPress={() => navigation.navigate('AdminOrders', params)}
             />
           )}
+          {event.status === 'cancelled' && hasSales && (
+            <ListRow
+              icon="undo"
+              title={t('adminOperations.cancellation.progress')}
+              onPress={() => navigation.navigate('CancelEvent', params)}
+            />
+          )}
           {isPublished && isUpcoming && (
             <ListRow
               icon="redeem"

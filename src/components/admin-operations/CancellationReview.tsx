@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EventSummary } from '@/api/schema';
+import type { EventCancellation, EventSummary } from '@/api/schema';
 import { EventBanner } from '@/components/events/EventBanner';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
 import { StickyFooter } from '@/components/screen/StickyFooter';
@@ -13,7 +13,6 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useCancelEvent, useCancellationImpact } from '@/hooks/useEventCancellation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { CancellationImpact } from '@/utils/adminOrders';
 import { formatCents } from '@/utils/money';
 
 const CONSEQUENCES = [
@@ -84,7 +83,7 @@ export function CancellationReview({ event }: Readonly<{ event: EventSummary }>)
   );
 }
 
-function ImpactFigures({ impact }: Readonly<{ impact: CancellationImpact }>) {
+function ImpactFigures({ impact }: Readonly<{ impact: EventCancellation }>) {
   const { t } = useTranslation();
   return (
     <ListGroup>

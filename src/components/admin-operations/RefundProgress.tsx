@@ -18,7 +18,7 @@ import { useRefundProgress } from '@/hooks/useEventCancellation';
 export function RefundProgress({ event }: Readonly<{ event: EventSummary }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useRefundProgress(event);
+  const query = useRefundProgress(event.id);
   return (
     <>
       <ScreenScroll>
