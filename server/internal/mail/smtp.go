@@ -3,6 +3,7 @@ package mail
 import (
 	"context"
 	"embed"
+	"errors"
 	"fmt"
 	htmltemplate "html/template"
 	"net/mail"
@@ -76,6 +77,14 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 
 // Send returns once the server has accepted message. It is safe for concurrent use.
 func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
+	if err := m.deliverMessage(ctx, message); err != nil {
+		// The error is logged, and both the library and the server quote a rejected address.
+		return errors.New(strings.ReplaceAll(err.Error(), message.Recipient, "redacted"))
+	}
+	return nil
+}
+
+func (m *SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
 	email, err := m.composeEmail(message)
 	if err != nil {
 		return err

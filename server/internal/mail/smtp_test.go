@@ -88,6 +88,15 @@ func TestSendFailsWithWrongPassword(t *testing.T) {
 	assert.ErrorContains(t, server.NewMailer().Send(t.Context(), mail.Message{Recipient: recipient}), "535")
 }
 
+func TestSendKeepsRecipientOutOfError(t *testing.T) {
+	t.Parallel()
+
+	err := testutil.StartSMTPServer(t).NewMailer().Send(t.Context(), mail.Message{Recipient: testutil.UnknownRecipient})
+
+	require.ErrorContains(t, err, "550")
+	assert.NotContains(t, err.Error(), testutil.UnknownRecipient)
+}
+
 func TestSendNeverFallsBackToPlainText(t *testing.T) {
 	t.Parallel()
 	server := testutil.StartSMTPServer(t)

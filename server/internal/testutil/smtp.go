@@ -2,6 +2,7 @@ package testutil
 
 import (
 	"bytes"
+	"crypto/tls"
 	"io"
 	"mime"
 	"mime/multipart"
@@ -18,7 +19,7 @@ import (
 	"nightjar/internal/mail"
 )
 
-// SMTPServer is an SMTP server on the loopback interface that keeps what it receives. It offers no TLS.
+// SMTPServer is an SMTP server on the loopback interface that keeps what it receives.
 type SMTPServer struct {
 	// Config connects a mailer to this server, without authentication.
 	Config mail.SMTPConfig
@@ -42,16 +43,28 @@ type ReceivedEmail struct {
 // SMTPPassword is the password that an SMTPServer accepts for any user name.
 const SMTPPassword = "smtp-password-for-tests"
 
-// StartSMTPServer starts a server that stops when the test ends.
+// UnknownRecipient is the address that an SMTPServer rejects.
+const UnknownRecipient = "unknown@example.com"
+
+// StartSMTPServer starts a server without TLS that stops when the test ends.
 func StartSMTPServer(t testing.TB) *SMTPServer {
 	t.Helper()
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	return StartSMTPServerWithSecurity(t, "none", nil)
+}
+
+// StartSMTPServerWithSecurity is StartSMTPServer for a value of mail.SMTPConfig.Security.
+func StartSMTPServerWithSecurity(t testing.TB, security string, tlsConfig *tls.Config) *SMTPServer {
+	t.Helper()
+	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	server := &SMTPServer{t: t, Config: mail.SMTPConfig{
-		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Nightjar <hello@nightjar.example>", Security: "none",
+		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Nightjar <hello@nightjar.example>", Security: security,
 	}}
 	protocolServer := smtp.NewServer(smtp.BackendFunc(server.createSession))
-	protocolServer.AllowInsecureAuth = true
+	protocolServer.TLSConfig, protocolServer.AllowInsecureAuth = tlsConfig, tlsConfig == nil
+	if security == "tls" {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
 	go func() { _ = protocolServer.Serve(listener) }() // Returns when the listener closes.
 	t.Cleanup(func() {
 		_ = protocolServer.Close()
@@ -150,6 +163,9 @@ func (s *smtpSession) Auth(string) (sasl.Server, error) {
 func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient == UnknownRecipient {
+		return &smtp.SMTPError{Code: 550, Message: "<" + recipient + ">: no such mailbox"}
+	}
 	s.recipients = append(s.recipients, recipient)
 	return nil
 }
