@@ -9,6 +9,8 @@ import (
 	"nightjar/internal/apperror"
 )
 
+const sqlStateDeadlockDetected = "40P01"
+
 // ConstraintErrors maps the name of a constraint to the refusal that its violation stands for.
 type ConstraintErrors map[string]error
 
@@ -34,4 +36,9 @@ func TranslateNoRows(err error, resourceName string) error {
 		return apperror.NewNotFound(resourceName)
 	}
 	return err
+}
+
+func isDeadlock(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == sqlStateDeadlockDetected
 }

@@ -7,6 +7,8 @@ import (
 	"nightjar/internal/database/sqlc"
 )
 
+const maximumTransactionAttempts = 3
+
 // Tx is one READ COMMITTED transaction. Its embedded queries run at once.
 type Tx struct {
 	*sqlc.Queries
@@ -22,7 +24,20 @@ func (tx *Tx) PublishAfterCommit(change Change) {
 }
 
 // RunInTransaction commits the work of operation, or rolls it back when operation returns an error.
-func (db *DB) RunInTransaction(ctx context.Context, operation func(tx *Tx) error) error {
+//
+// Statements that change many rows, such as those of an account's deletion, lock them in no fixed
+// order. When PostgreSQL aborts the transaction to end a deadlock, operation runs again, so it must
+// be safe to repeat.
+func (db *DB) RunInTransaction(ctx context.Context, operation func(tx *Tx) error) (err error) {
+	for range maximumTransactionAttempts {
+		if err = db.attemptTransaction(ctx, operation); !isDeadlock(err) {
+			break
+		}
+	}
+	return err
+}
+
+func (db *DB) attemptTransaction(ctx context.Context, operation func(tx *Tx) error) error {
 	connection, err := db.pools.selectPool(ctx).Acquire(ctx)
 	if err != nil {
 		return fmt.Errorf("acquire connection: %w", err)

@@ -2,10 +2,12 @@ package database_test
 
 import (
 	"errors"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
@@ -83,4 +85,28 @@ func TestOnlyCommittedChangeIsPublished(t *testing.T) {
 	}
 
 	assert.Equal(t, []database.Topic{database.TopicRound}, publishedTopics)
+}
+
+func TestDeadlockedTransactionIsRetried(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	var firstLocks sync.WaitGroup
+	firstLocks.Add(2)
+	var transactions errgroup.Group
+
+	for firstName, secondName := range map[string]string{"a": "b", "b": "a"} {
+		reportFirstLock := sync.OnceFunc(firstLocks.Done)
+		transactions.Go(func() error {
+			return server.DB.RunInTransaction(t.Context(), func(tx *database.Tx) error {
+				assert.NoError(t, tx.Pipelined.InsertAuditEntry(t.Context(), newAuditEntry()))
+				assert.NoError(t, tx.AcquireExclusiveLock(t.Context(), firstName))
+				reportFirstLock()
+				firstLocks.Wait()
+				return tx.AcquireExclusiveLock(t.Context(), secondName)
+			})
+		})
+	}
+
+	require.NoError(t, transactions.Wait())
+	assert.Equal(t, 2, server.QueryInt(`SELECT count(*) FROM audit_entries`))
 }

@@ -13,9 +13,9 @@ import (
 	"nightjar/internal/notification"
 )
 
-// releaseAddress removes the actor's text and address from bookings, tickets and sign-in codes. A
-// ticket that is on offer to the address returns to its sender.
-func (s *Service) releaseAddress(ctx context.Context, tx *database.Tx, actor auth.Actor) error {
+// removeReferences removes the actor's notes, address and ID from bookings, tickets, waiting lists
+// and sign-in codes. A ticket that is on offer to the address returns to its sender.
+func (s *Service) removeReferences(ctx context.Context, tx *database.Tx, actor auth.Actor) error {
 	if err := tx.ClearUserBookingNotes(ctx, actor.ID); err != nil {
 		return fmt.Errorf("clear booking notes of user %s: %w", actor.ID, err)
 	}
@@ -39,6 +39,7 @@ func (s *Service) releaseAddress(ctx context.Context, tx *database.Tx, actor aut
 	}
 	return errors.Join(
 		tx.Pipelined.ClearTicketTransferAddress(ctx, actor.Email),
+		tx.Pipelined.DeleteUserWaitlistEntries(ctx, actor.ID),
 		tx.Pipelined.DeleteAddressOTPCodes(ctx, actor.Email),
 	)
 }

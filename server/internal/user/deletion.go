@@ -29,7 +29,7 @@ func (s *Service) DeleteAccount(ctx context.Context, actor auth.Actor, forfeitCe
 			return err
 		}
 		// Other transactions lock these rows before the user's, so this comes first. A refusal undoes it.
-		if err := s.releaseAddress(ctx, tx, actor); err != nil {
+		if err := s.removeReferences(ctx, tx, actor); err != nil {
 			return err
 		}
 		account, err := lockUserAndWallet(ctx, tx, actor.ID)

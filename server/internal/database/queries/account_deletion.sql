@@ -38,6 +38,9 @@ SELECT user_id FROM wallets WHERE user_id = $1 FOR NO KEY UPDATE SKIP LOCKED;
 -- name: ClearUserBookingNotes :exec
 UPDATE vip_bookings SET note = '' WHERE user_id = $1 AND note <> '';
 
+-- name: DeleteUserWaitlistEntries :exec
+DELETE FROM waitlist_entries WHERE user_id = $1;
+
 -- name: ReturnTicketsOfferedToAddress :many
 UPDATE tickets SET status = 'active', transfer_to_email = NULL
 WHERE transfer_to_email = sqlc.arg(email)::text AND status = 'pendingTransfer'
@@ -82,8 +85,6 @@ WITH deleted_sessions AS (
     DELETE FROM email_outbox WHERE recipient = @email
 ), deleted_idempotency_keys AS (
     DELETE FROM idempotency_keys WHERE idempotency_keys.user_id = @user_id
-), deleted_waitlist_entries AS (
-    DELETE FROM waitlist_entries WHERE waitlist_entries.user_id = @user_id
 ), deleted_offers AS (
     DELETE FROM recent_transfer_offers WHERE recipient_email = @email
 ), redacted_audit_entries AS (
