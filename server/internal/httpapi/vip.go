@@ -78,6 +78,6 @@ func (s *server) ApproveVIPBooking(c *gin.Context, bookingID uuid.UUID) {
 
 func (s *server) DeclineVIPBooking(c *gin.Context, bookingID uuid.UUID) {
 	respond(c, http.StatusOK, func(ctx context.Context) (api.VIPRequest, error) {
-		return s.VIP.DeclineBooking(ctx, bookingID)
+		return s.VIP.DeclineBooking(ctx, getActor(c).ID, bookingID)
 	})
 }

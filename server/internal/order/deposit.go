@@ -9,6 +9,7 @@ import (
 	"nightjar/api"
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
+	"nightjar/internal/wallet"
 )
 
 // The functions of this file run in a transaction of package vip. That caller has locked the event
@@ -39,6 +40,7 @@ func (s *Service) FailDepositOrder(ctx context.Context, tx *database.Tx, orderID
 
 // RefundDepositToWallet credits a paid deposit to the wallet, whatever its payment method, and
 // returns the amount. It returns 0 for an order that is not paid, so a deposit is refunded once.
+// It refuses with WALLET_CLOSED when the account is deleted.
 func (s *Service) RefundDepositToWallet(ctx context.Context, tx *database.Tx, orderID uuid.UUID, eventTitle string) (refundedCents int, err error) {
 	order, err := tx.LockOrder(ctx, orderID)
 	if err != nil {
@@ -50,8 +52,20 @@ func (s *Service) RefundDepositToWallet(ctx context.Context, tx *database.Tx, or
 	if order.TotalCents == 0 {
 		return 0, s.markRefunded(ctx, tx, orderID, nil)
 	}
+	if err := wallet.RequireOpen(ctx, tx, order.UserID); err != nil {
+		return 0, err
+	}
 	if err := s.creditRefund(ctx, tx, order, order.TotalCents, eventTitle); err != nil {
 		return 0, err
 	}
 	return order.TotalCents, s.markRefunded(ctx, tx, orderID, new(sqlc.PaymentMethodWallet))
+}
+
+// RecordDepositRefund logs that the admin adminID refunded a deposit.
+func (s *Service) RecordDepositRefund(ctx context.Context, tx *database.Tx, adminID, orderID uuid.UUID, eventTitle string) error {
+	order, err := tx.GetOrder(ctx, orderID)
+	if err != nil {
+		return fmt.Errorf("read deposit order %s: %w", orderID, err)
+	}
+	return s.recordAdminRefund(ctx, tx, adminID, order, eventTitle)
 }

@@ -3,7 +3,6 @@ package order
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 
@@ -12,8 +11,8 @@ import (
 	"nightjar/internal/notification"
 )
 
-// notifyRefund tells the purchaser about the money, and each other holder about the tickets.
-func (s *Service) notifyRefund(ctx context.Context, tx *database.Tx, order lockedOrder, cause refundCause, refundedTo *sqlc.PaymentMethod, ticketHolderIDs []uuid.UUID) error {
+// notifyRefund tells the purchaser about the money, and every other affected user about the tickets.
+func (s *Service) notifyRefund(ctx context.Context, tx *database.Tx, order lockedOrder, cause refundCause, refundedTo *sqlc.PaymentMethod, affectedUserIDs []uuid.UUID) error {
 	notice := s.newRefundNotice(order, "Your order was refunded", fmt.Sprintf("Your tickets for %s are no longer valid.", order.event.Title))
 	if order.Kind == sqlc.OrderKindVipDeposit {
 		notice.Body = fmt.Sprintf("Your VIP booking for %s is cancelled.", order.event.Title)
@@ -26,11 +25,11 @@ func (s *Service) notifyRefund(ctx context.Context, tx *database.Tx, order locke
 		holderNotice.Title = "A ticket shared with you was refunded"
 	}
 	holderNotice.Body = fmt.Sprintf("What was shared with you for %s is no longer valid. Any refund goes to the buyer.", order.event.Title)
-	for index, holderID := range ticketHolderIDs {
-		if holderID == order.UserID || slices.Contains(ticketHolderIDs[:index], holderID) {
+	for _, userID := range affectedUserIDs {
+		if userID == order.UserID {
 			continue
 		}
-		holderNotice.UserID = holderID
+		holderNotice.UserID = userID
 		if err := notification.Record(ctx, tx, holderNotice); err != nil {
 			return err
 		}

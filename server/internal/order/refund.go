@@ -13,6 +13,7 @@ import (
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/notification"
 	"nightjar/internal/payment"
+	"nightjar/internal/wallet"
 )
 
 // refundCause selects where a refund goes and what the guests are told.
@@ -42,22 +43,25 @@ func (s *Service) RefundOrder(ctx context.Context, adminID, orderID uuid.UUID) (
 		case order.Kind == sqlc.OrderKindTopup:
 			return errTopupNotRefundable
 		}
-		err := audit.Record(ctx, tx, audit.Entry{
-			ActorID: &adminID, Action: audit.ActionOrderRefunded, SubjectUserID: &order.UserID, CreatedAt: s.clock.Now(),
-			Detail: fmt.Sprintf("%s for %s, order %s", notification.FormatCents(order.TotalCents), order.event.Title, order.ID),
-		})
-		if err != nil {
+		if err := s.recordAdminRefund(ctx, tx, adminID, order.Order, order.event.Title); err != nil {
 			return err
 		}
 		return s.refundPaidOrder(ctx, tx, order, causeAdmin)
 	})
 }
 
+func (s *Service) recordAdminRefund(ctx context.Context, tx *database.Tx, adminID uuid.UUID, order sqlc.Order, eventTitle string) error {
+	return audit.Record(ctx, tx, audit.Entry{
+		ActorID: &adminID, Action: audit.ActionOrderRefunded, SubjectUserID: &order.UserID, CreatedAt: s.clock.Now(),
+		Detail: fmt.Sprintf("%s for %s, order %s", notification.FormatCents(order.TotalCents), eventTitle, order.ID),
+	})
+}
+
 // refundPaidOrder voids the tickets or the booking of a paid order, and returns its money.
 func (s *Service) refundPaidOrder(ctx context.Context, tx *database.Tx, order lockedOrder, cause refundCause) (err error) {
-	var ticketHolderIDs []uuid.UUID
+	var voided voidedTickets
 	if order.Kind == sqlc.OrderKindTickets {
-		ticketHolderIDs, err = voidTickets(ctx, tx, order)
+		voided, err = voidTickets(ctx, tx, order)
 	} else {
 		err = cancelBooking(ctx, tx, order)
 	}
@@ -68,13 +72,19 @@ func (s *Service) refundPaidOrder(ctx context.Context, tx *database.Tx, order lo
 	if err != nil {
 		return err
 	}
+	// An admin can be refused, whereas an event's cancellation has to finish.
+	if cause == causeAdmin && refundedTo != nil && *refundedTo == sqlc.PaymentMethodWallet {
+		if err := wallet.RequireOpen(ctx, tx, order.UserID); err != nil {
+			return err
+		}
+	}
 	if err := s.markRefunded(ctx, tx, order.ID, refundedTo); err != nil {
 		return err
 	}
-	if err := s.notifyRefund(ctx, tx, order, cause, refundedTo, ticketHolderIDs); err != nil {
+	if err := s.notifyRefund(ctx, tx, order, cause, refundedTo, voided.affectedUserIDs); err != nil {
 		return err
 	}
-	return addSoldTickets(ctx, tx, order.Order, -len(ticketHolderIDs))
+	return addSoldTickets(ctx, tx, order.Order, -voided.count)
 }
 
 // returnPayment returns where the money went, or nil for a free order.

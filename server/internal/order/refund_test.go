@@ -1,6 +1,7 @@
 package order_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -75,4 +76,44 @@ func TestRefundOrderRejectsTopup(t *testing.T) {
 	sale := newSaleFixture(t, 10)
 
 	sale.sendRefund(sale.payByCard(appStore, sale.createTopupOrder(2000)).OrderID).RequireRefusal(api.ErrorCodeTopupNotRefundable)
+}
+
+func TestRefundOrderNotifiesRecipientOfPendingTransfer(t *testing.T) {
+	t.Parallel()
+	sale := newSaleFixture(t, 10)
+	order, recipient := sale.createOrder(walletMethod, 2), sale.CreateGuest(0)
+	sale.ExecSQL(`UPDATE tickets SET status = 'pendingTransfer', transfer_to_email = $1`, recipient.Email)
+
+	sale.sendRefund(order.ID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 1, sale.countNotifications(recipient, "refund"))
+}
+
+func (f saleFixture) deleteGuestAfterEvent() {
+	f.t.Helper()
+	f.Clock.Set(f.event.EndsAt)
+	f.guest.Delete(fmt.Sprintf("/me?forfeitCents=%d", f.GetBalanceCents(f.guest))).RequireStatus(http.StatusNoContent)
+}
+
+func TestRefundOrderRejectsCreditToDeletedAccount(t *testing.T) {
+	t.Parallel()
+	sale := newSaleFixture(t, 10)
+	walletOrder, appStorePurchase := sale.createOrder(walletMethod, 1), sale.payByCard(appStore, sale.createOrder(cardMethod, 1))
+	sale.deleteGuestAfterEvent()
+
+	sale.sendRefund(walletOrder.ID).RequireRefusal(api.ErrorCodeWalletClosed)
+	sale.sendRefund(appStorePurchase.OrderID).RequireRefusal(api.ErrorCodeWalletClosed)
+
+	assert.Zero(t, sale.GetBalanceCents(sale.guest))
+}
+
+func TestRefundOrderReturnsCardPaymentOfDeletedAccount(t *testing.T) {
+	t.Parallel()
+	sale := newSaleFixture(t, 10)
+	purchase := sale.payByCard(googlePlay, sale.createOrder(cardMethod, 1))
+	sale.deleteGuestAfterEvent()
+
+	order := testutil.Decode[api.Order](sale.sendRefund(purchase.OrderID))
+
+	assert.Equal(t, new(api.PaymentMethodCard), order.RefundedTo)
 }

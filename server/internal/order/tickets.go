@@ -3,6 +3,7 @@ package order
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -23,20 +24,32 @@ func (s *Service) issueTickets(ctx context.Context, tx *database.Tx, order sqlc.
 	})
 }
 
-// voidTickets refunds an order's tickets, whoever holds them, and ends their pending transfers. It
-// returns the holder of each ticket.
-func voidTickets(ctx context.Context, tx *database.Tx, order lockedOrder) (holderIDs []uuid.UUID, err error) {
+type voidedTickets struct {
+	count int
+	// affectedUserIDs holds the tickets' owners and the recipients of their pending transfers, once each.
+	affectedUserIDs []uuid.UUID
+}
+
+func (v *voidedTickets) addAffectedUser(userID *uuid.UUID) {
+	if userID != nil && !slices.Contains(v.affectedUserIDs, *userID) {
+		v.affectedUserIDs = append(v.affectedUserIDs, *userID)
+	}
+}
+
+// voidTickets refunds an order's tickets, whoever holds them, and ends their pending transfers.
+func voidTickets(ctx context.Context, tx *database.Tx, order lockedOrder) (voided voidedTickets, err error) {
 	tickets, err := tx.LockLiveOrderTickets(ctx, order.ID)
 	if err != nil {
-		return nil, fmt.Errorf("lock tickets of order %s: %w", order.ID, err)
+		return voided, fmt.Errorf("lock tickets of order %s: %w", order.ID, err)
 	}
+	voided.count = len(tickets)
 	for _, ticket := range tickets {
-		holderIDs = append(holderIDs, ticket.OwnerID)
-		tx.PublishAfterCommit(database.Change{Topic: database.TopicTickets, UserID: ticket.OwnerID})
-		if ticket.TransferRecipientID != nil {
-			tx.PublishAfterCommit(database.Change{Topic: database.TopicTickets, UserID: *ticket.TransferRecipientID})
-		}
+		voided.addAffectedUser(&ticket.OwnerID)
+		voided.addAffectedUser(ticket.TransferRecipientID)
+	}
+	for _, userID := range voided.affectedUserIDs {
+		tx.PublishAfterCommit(database.Change{Topic: database.TopicTickets, UserID: userID})
 	}
 	tx.PublishAfterCommit(database.Change{Topic: database.TopicAdmissions, EventID: order.event.ID})
-	return holderIDs, tx.Pipelined.VoidOrderTickets(ctx, order.ID)
+	return voided, tx.Pipelined.VoidOrderTickets(ctx, order.ID)
 }

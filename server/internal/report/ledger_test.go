@@ -112,7 +112,7 @@ func TestGetNightReportListsEveryWalletMovement(t *testing.T) {
 	f.appendEntry(wallet.Entry{Type: sqlc.WalletTransactionTypeChargeback, AmountCents: -60})
 	f.appendEntry(wallet.Entry{Type: sqlc.WalletTransactionTypeForfeit, AmountCents: -5})
 	f.requestVIPArea()
-	_, err := f.Services.VIP.DeclineBooking(t.Context(), f.requestVIPArea().ID)
+	_, err := f.Services.VIP.DeclineBooking(t.Context(), f.CreateUser(api.RoleAdmin).UserID, f.requestVIPArea().ID)
 	require.NoError(t, err)
 
 	assert.Equal(t, api.ReportWalletBalances{

@@ -28,14 +28,20 @@ func (s *Service) ApproveBooking(ctx context.Context, bookingID uuid.UUID) (api.
 	})
 }
 
-// DeclineBooking declines a requested or confirmed booking and refunds its deposit.
-func (s *Service) DeclineBooking(ctx context.Context, bookingID uuid.UUID) (api.VIPRequest, error) {
+// DeclineBooking declines a requested or confirmed booking and refunds its deposit. Taking back a
+// confirmation is a correction, which is logged under adminID.
+func (s *Service) DeclineBooking(ctx context.Context, adminID, bookingID uuid.UUID) (api.VIPRequest, error) {
 	return s.applyDecision(ctx, bookingID, event.LockShared, func(tx *database.Tx, booking lockedBooking) error {
 		switch booking.Status {
 		case sqlc.VIPBookingStatusDeclined:
 			return nil
-		case sqlc.VIPBookingStatusRequested, sqlc.VIPBookingStatusConfirmed:
+		case sqlc.VIPBookingStatusRequested:
 			return s.declineLockedBooking(ctx, tx, booking)
+		case sqlc.VIPBookingStatusConfirmed:
+			if err := s.declineLockedBooking(ctx, tx, booking); err != nil {
+				return err
+			}
+			return s.orders.RecordDepositRefund(ctx, tx, adminID, booking.DepositOrderID, booking.event.Title)
 		default:
 			return newClosedError(booking.Status)
 		}

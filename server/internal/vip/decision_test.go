@@ -175,3 +175,26 @@ func TestApproveVIPBookingPublishesChangesOfEveryAffectedUser(t *testing.T) {
 		{Topic: database.TopicAdmissions, EventID: f.event.ID},
 	})
 }
+
+func TestDeclineVIPBookingRejectsCreditToDeletedAccount(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	guest := f.CreateGuest(depositCents)
+	bookingID := f.createConfirmedBooking(guest)
+	f.Clock.Set(f.event.EndsAt)
+	guest.Delete("/me").RequireStatus(http.StatusNoContent)
+
+	f.declineBooking(bookingID).RequireRefusal(api.ErrorCodeWalletClosed)
+
+	assert.Zero(t, f.GetBalanceCents(guest))
+}
+
+func TestDeclineVIPBookingLogsRefundOfConfirmedBooking(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	f.declineBooking(f.createConfirmedBooking(f.guest)).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, 1, f.QueryInt(`SELECT count(*) FROM audit_entries
+		WHERE action = 'orderRefunded' AND actor_id = $1 AND subject_user_id = $2`, f.admin.UserID, f.guest.UserID))
+}

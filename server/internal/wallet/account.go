@@ -27,6 +27,15 @@ type account struct {
 	isDeleted   bool
 }
 
+// RequireOpen locks a wallet, and refuses it when its account is deleted: nobody could spend a credit.
+func RequireOpen(ctx context.Context, tx *database.Tx, userID uuid.UUID) error {
+	owner, err := lockAccount(ctx, tx, userID)
+	if err == nil && owner.isDeleted {
+		return ErrClosed
+	}
+	return err
+}
+
 // lockAccount locks a wallet and then reads it, in one round trip. A single locking query would
 // return the owner as they were before it waited for the lock, and miss a concurrent deletion.
 func lockAccount(ctx context.Context, tx *database.Tx, userID uuid.UUID) (account, error) {
