@@ -114,14 +114,10 @@ func requireAdmissionOpen(summary api.EventSummary, now time.Time) error {
 		return event.ErrCancelled
 	case !now.Before(summary.EndsAt):
 		return event.ErrEnded
-	case now.Before(getAdmissionStart(summary)):
+	case now.Before(event.GetAdmissionStart(summary)):
 		return errAdmissionNotStarted
 	}
 	return nil
-}
-
-func getAdmissionStart(summary api.EventSummary) time.Time {
-	return summary.DoorsAt.Add(-event.AdmissionLeadTime)
 }
 
 // requireVisible hides a draft, which only the admin's operations show.

@@ -38,7 +38,7 @@ func (s *Service) ListDoorEvents(ctx context.Context) ([]api.DoorEvent, error) {
 		doorEvents = append(doorEvents, api.DoorEvent{
 			Event:             summary,
 			IsTonight:         !summary.DoorsAt.After(now.Add(event.TonightHorizon)),
-			AdmissionStartsAt: getAdmissionStart(summary),
+			AdmissionStartsAt: event.GetAdmissionStart(summary),
 			AdmittedCount:     countsByEventID[eventID].AdmittedCount,
 			ExpectedCount:     countsByEventID[eventID].ExpectedCount,
 		})

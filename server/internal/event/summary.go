@@ -96,6 +96,11 @@ func RequireUpcoming(summary api.EventSummary, now time.Time) error {
 	return nil
 }
 
+// GetAdmissionStart returns the time from which the door admits guests.
+func GetAdmissionStart(summary api.EventSummary) time.Time {
+	return summary.DoorsAt.Add(-AdmissionLeadTime)
+}
+
 func formatLockName(eventID uuid.UUID) string {
 	return "event:" + eventID.String()
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 
 	"nightjar/internal/database"
+	"nightjar/internal/scheduler"
 )
 
 // unusedImageRetention covers a form that is still open, and cached responses that name a replaced image.
@@ -26,13 +27,7 @@ func (s *Service) deleteUnusedImages(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list unused images: %w", err)
 	}
-	var failures []error
-	for _, imageID := range imageIDs {
-		if err := s.deleteImage(ctx, imageID); err != nil {
-			failures = append(failures, fmt.Errorf("delete image %s: %w", imageID, err))
-		}
-	}
-	return errors.Join(failures...)
+	return scheduler.ProcessEach(ctx, "delete image", imageIDs, s.deleteImage)
 }
 
 // deleteImage removes the files before it commits, so that a failed removal is retried. A foreign

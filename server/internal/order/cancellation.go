@@ -2,7 +2,6 @@ package order
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -13,6 +12,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/event"
+	"nightjar/internal/scheduler"
 )
 
 var errDraftNotCancellable = apperror.NewConflict(api.ErrorCodeDraftNotCancellable, "a draft is deleted, not cancelled")
@@ -81,13 +81,7 @@ func (s *Service) RefundCancelledEvents(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list pending event cancellations: %w", err)
 	}
-	var eventErrors []error
-	for _, eventID := range eventIDs {
-		if err := s.refundCancelledEvent(ctx, eventID); err != nil {
-			eventErrors = append(eventErrors, fmt.Errorf("refund event %s: %w", eventID, err))
-		}
-	}
-	return errors.Join(eventErrors...)
+	return scheduler.ProcessEach(ctx, "refund event", eventIDs, s.refundCancelledEvent)
 }
 
 // refundCancelledEvent lists the orders once, because a cancelled event gets no new ones.

@@ -2,7 +2,6 @@ package order
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/event"
+	"nightjar/internal/scheduler"
 )
 
 // lockedOrder is an order that no other transaction can change. event is zero for a top-up.
@@ -53,16 +53,9 @@ func (s *Service) changeOrder(ctx context.Context, orderID uuid.UUID, change fun
 
 // changeEachOrder runs change in one transaction per order. A failing order does not stop the rest.
 func (s *Service) changeEachOrder(ctx context.Context, orderIDs []uuid.UUID, change func(*database.Tx, lockedOrder) error) error {
-	var orderErrors []error
-	for _, orderID := range orderIDs {
-		if ctx.Err() != nil {
-			return ctx.Err()
-		}
-		if err := s.runWithLockedOrder(ctx, orderID, change); err != nil {
-			orderErrors = append(orderErrors, fmt.Errorf("change order %s: %w", orderID, err))
-		}
-	}
-	return errors.Join(orderErrors...)
+	return scheduler.ProcessEach(ctx, "change order", orderIDs, func(ctx context.Context, orderID uuid.UUID) error {
+		return s.runWithLockedOrder(ctx, orderID, change)
+	})
 }
 
 func (s *Service) runWithLockedOrder(ctx context.Context, orderID uuid.UUID, change func(*database.Tx, lockedOrder) error) error {

@@ -22,7 +22,7 @@ const (
 // and one for what remains of the event's admission window, which the app keeps for use offline.
 func (s *Signer) SignEntryPayloads(subject Subject, secret uuid.UUID, summary api.EventSummary, now time.Time) api.QRPayloads {
 	series := []api.QRPayloadSeries{s.SignSeries(subject, secret[:], now, now.Add(currentSeriesDuration))}
-	start := summary.DoorsAt.Add(-event.AdmissionLeadTime)
+	start := event.GetAdmissionStart(summary)
 	if now.After(start) {
 		start = now
 	}

@@ -13,7 +13,7 @@ import (
 	"nightjar/internal/database"
 )
 
-const messageTimeout = 20 * time.Second
+const messageTimeout = time.Minute
 
 // WebSocket is a connection to /ws that validates every message against the contract. Changes that
 // were committed shortly before it opened can still arrive on it.

@@ -2,13 +2,13 @@ package ticket
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
+	"nightjar/internal/scheduler"
 )
 
 // ExpireTransfers returns each ticket that is still pending at its event's start to its sender.
@@ -17,13 +17,7 @@ func (s *Service) ExpireTransfers(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list expired transfers: %w", err)
 	}
-	var failures []error
-	for _, ticketID := range ticketIDs {
-		if err := s.expireTransfer(ctx, ticketID); err != nil {
-			failures = append(failures, fmt.Errorf("expire transfer of ticket %s: %w", ticketID, err))
-		}
-	}
-	return errors.Join(failures...)
+	return scheduler.ProcessEach(ctx, "expire transfer of ticket", ticketIDs, s.expireTransfer)
 }
 
 func (s *Service) expireTransfer(ctx context.Context, ticketID uuid.UUID) error {

@@ -2,7 +2,6 @@ package vip
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"nightjar/internal/database"
 	"nightjar/internal/database/sqlc"
 	"nightjar/internal/event"
+	"nightjar/internal/scheduler"
 )
 
 // ApproveBooking confirms a request and declines its competitors. It locks the event exclusively,
@@ -54,13 +54,7 @@ func (s *Service) declineUnansweredRequests(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list unanswered VIP requests: %w", err)
 	}
-	var failures []error
-	for _, bookingID := range bookingIDs {
-		if err := s.declineIfUnanswered(ctx, bookingID); err != nil {
-			failures = append(failures, fmt.Errorf("decline VIP booking %s: %w", bookingID, err))
-		}
-	}
-	return errors.Join(failures...)
+	return scheduler.ProcessEach(ctx, "decline VIP booking", bookingIDs, s.declineIfUnanswered)
 }
 
 func (s *Service) declineIfUnanswered(ctx context.Context, bookingID uuid.UUID) error {
