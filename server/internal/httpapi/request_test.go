@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"fmt"
 	"net/http"
 	"strings"
 	"testing"
@@ -59,4 +60,28 @@ func TestChangedPublicListAnswersInFull(t *testing.T) {
 	server.CreateVenue()
 
 	client.Get("/venues", testutil.WithHeader("If-None-Match", entityTag)).RequireStatus(http.StatusOK)
+}
+
+// encoding/json ignores the case of a name, and keeps the last value of a field.
+func TestRepeatedPropertyIsValidatedInAnyCase(t *testing.T) {
+	t.Parallel()
+	server := testutil.NewServer(t)
+	guest, cashier := server.CreateGuest(1000), server.CreateUser(api.RoleCashier)
+	qrPayload, venueID := testutil.Decode[api.PayCode](guest.Get("/wallet/pay-code")).QRPayload, server.CreateVenue().ID
+
+	for _, name := range []string{"amountCents", "AmountCents", "amountCentſ"} {
+		body := fmt.Appendf(nil, `{"qrPayload": %q, "venueId": %q, "amountCents": 100, %q: -50}`, qrPayload, venueID, name)
+		cashier.Post("/staff/charge", body).RequireRefusal(api.ErrorCodeValidationFailed)
+	}
+
+	assert.Equal(t, 1000, server.GetBalanceCents(guest))
+}
+
+func TestUnknownPropertyIsIgnored(t *testing.T) {
+	t.Parallel()
+	guest := testutil.NewServer(t).CreateGuest(0)
+
+	order := testutil.Decode[api.Order](guest.Post("/wallet/topup", map[string]int{"amountCents": 2000, "tipCents": 100}))
+
+	assert.Equal(t, 2000, order.TotalCents)
 }

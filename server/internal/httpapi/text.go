@@ -14,20 +14,16 @@ import (
 // must get a result.
 const scannedTextField = "qrPayload"
 
-// validateText refuses a request with text that PostgreSQL cannot hold. It follows the validator,
-// which leaves the decoded JSON in the request's body.
+// validateText refuses a request with text that PostgreSQL cannot hold.
 func validateText(c *gin.Context) error {
 	for name, values := range c.Request.URL.Query() {
 		if slices.ContainsFunc(values, isInvalidText) {
 			return newInvalidTextError(name)
 		}
 	}
-	if body, isDecoded := c.Request.Body.(interface{ ValidatedValue() any }); isDecoded {
-		properties, _ := body.ValidatedValue().(map[string]any)
-		for name, value := range properties {
-			if name != scannedTextField && containsInvalidText(value) {
-				return newInvalidTextError(name)
-			}
+	for name, value := range getBodyProperties(c) {
+		if name != scannedTextField && containsInvalidText(value) {
+			return newInvalidTextError(name)
 		}
 	}
 	return nil

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
 	"net/http"
@@ -51,7 +52,7 @@ func validateRequest(c *gin.Context) {
 	})
 	if err != nil {
 		abortWithError(c, newMalformedRequestError(err))
-	} else if err := validateText(c); err != nil {
+	} else if err := cmp.Or(validatePropertyNames(c), validateText(c)); err != nil {
 		abortWithError(c, err)
 	}
 }
