@@ -103,3 +103,8 @@ CREATE TABLE faq_entries (
     sort_index integer NOT NULL,
     version integer NOT NULL DEFAULT 1
 );
+
+CREATE VIEW event_summaries AS
+SELECT events.id, events.title, events.status, events.flyer_id, events.doors_at, events.starts_at,
+    events.ends_at, events.venue_id, venues.name AS venue_name, venues.time_zone
+FROM events JOIN venues ON venues.id = events.venue_id;

@@ -42,9 +42,10 @@ CREATE TABLE check_ins (
     id uuid PRIMARY KEY,
     -- The event selected at the door. No foreign key: an event with only refused scans can be deleted.
     event_id uuid NOT NULL,
-    ticket_id uuid REFERENCES tickets,
-    vip_booking_id uuid REFERENCES vip_bookings,
-    staff_id uuid NOT NULL REFERENCES users,
+    -- Nor for these: their rows are never deleted, and each key would cost a row lock per scan.
+    ticket_id uuid,
+    vip_booking_id uuid,
+    staff_id uuid NOT NULL,
     result scan_result NOT NULL,
     reason text,
     is_manual boolean NOT NULL DEFAULT false,

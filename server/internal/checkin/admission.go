@@ -4,6 +4,8 @@ import (
 	"context"
 	"time"
 
+	"github.com/google/uuid"
+
 	"nightjar/api"
 	"nightjar/internal/age"
 	"nightjar/internal/apperror"
@@ -32,24 +34,23 @@ var reasonsByStatus = map[api.EntryStatus]api.ScanReason{
 // attempt is one scan or manual check-in.
 type attempt struct {
 	staff auth.Actor
-	// event is the one that the staff member selected.
-	event    api.EventSummary
+	// eventID is the event that the staff member selected.
+	eventID  uuid.UUID
 	now      time.Time
 	isManual bool
 }
 
 // admit applies the door's rules to a locked entry, and consumes it when the result is valid.
 func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
-	entry := row.DoorEntry
-	if entry.EventID != a.event.ID {
-		correctEvent, err := event.GetSummary(ctx, tx.Queries, entry.EventID)
-		return api.ScanOutcome{Result: api.ScanResultWrongEvent, GuestName: &row.HolderName, CorrectEvent: &correctEvent}, err
+	entry, summary := row.DoorEntry, event.ConvertSummary(row.EventSummary)
+	if summary.ID != a.eventID {
+		return api.ScanOutcome{Result: api.ScanResultWrongEvent, GuestName: &row.HolderName, CorrectEvent: &summary}, nil
 	}
-	status := resolveStatus(entry, a.event, a.now)
+	status := resolveStatus(entry, summary, a.now)
 	if a.isManual && status == api.EntryStatusPendingTransfer {
 		status = api.EntryStatusActive
 	}
-	if reason, isRefused := a.findRefusalReason(status); isRefused {
+	if reason, isRefused := a.findRefusalReason(summary, status); isRefused {
 		return api.ScanOutcome{Result: api.ScanResultInvalid, Reason: &reason, GuestName: &row.HolderName}, nil
 	}
 	if status == api.EntryStatusUsed {
@@ -58,15 +59,15 @@ func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEnt
 	if err := markUsed(ctx, tx, entry, a.staff.ID, a.now); err != nil {
 		return api.ScanOutcome{}, err
 	}
-	if err := ticket.NotifyOfferEnded(ctx, tx, entry.TransferToEmail, a.event, a.now); err != nil {
+	if err := ticket.NotifyOfferEnded(ctx, tx, entry.TransferToEmail, summary, a.now); err != nil {
 		return api.ScanOutcome{}, err
 	}
 	row.DoorEntry.UsedAt, row.UsedByName, row.UsedByRole = &a.now, &a.staff.DisplayName, new(sqlc.UserRole(a.staff.Role))
 	return a.describeGuest(api.ScanResultValid, row)
 }
 
-func (a attempt) findRefusalReason(status api.EntryStatus) (reason api.ScanReason, isRefused bool) {
-	if err := requireAdmissionOpen(a.event, a.now); err != nil {
+func (a attempt) findRefusalReason(summary api.EventSummary, status api.EntryStatus) (reason api.ScanReason, isRefused bool) {
+	if err := requireAdmissionOpen(summary, a.now); err != nil {
 		return reasonsByAdmissionError[err], true
 	}
 	reason, isRefused = reasonsByStatus[status]
@@ -75,7 +76,7 @@ func (a attempt) findRefusalReason(status api.EntryStatus) (reason api.ScanReaso
 
 // describeGuest returns the outcome for an entry that is used, by this attempt or an earlier one.
 func (a attempt) describeGuest(result api.ScanResult, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
-	guestAge, err := calculateAge(row.HolderBirthDate, a.event, a.now)
+	guestAge, err := calculateAge(row.HolderBirthDate, event.ConvertSummary(row.EventSummary), a.now)
 	outcome := api.ScanOutcome{
 		Result:    result,
 		GuestName: &row.HolderName,
@@ -92,7 +93,7 @@ func (a attempt) describeGuest(result api.ScanResult, row sqlc.GetDoorEntryRow) 
 func (a attempt) record(ctx context.Context, tx *database.Tx, entry *sqlc.DoorEntry, outcome api.ScanOutcome) error {
 	checkIn := sqlc.InsertCheckInParams{
 		ID:        database.NewID(),
-		EventID:   a.event.ID,
+		EventID:   a.eventID,
 		StaffID:   a.staff.ID,
 		Result:    sqlc.ScanResult(outcome.Result),
 		Reason:    (*string)(outcome.Reason),

@@ -28,7 +28,7 @@ func (s *Service) CheckInManually(ctx context.Context, staff auth.Actor, request
 		if err != nil {
 			return api.ScanOutcome{}, err
 		}
-		checkIn := attempt{staff: staff, event: summary, now: request.ReceivedAt, isManual: true}
+		checkIn := attempt{staff: staff, eventID: eventID, now: request.ReceivedAt, isManual: true}
 		outcome, err := checkIn.admit(ctx, tx, row)
 		if err != nil {
 			return api.ScanOutcome{}, err

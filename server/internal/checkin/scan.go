@@ -22,14 +22,19 @@ var entryKindsByPurpose = map[qrcode.Purpose]api.EntryKind{
 // ScanEntryCode checks scanned text at the door of an event, and records the outcome.
 func (s *Service) ScanEntryCode(ctx context.Context, staff auth.Actor, request idempotency.Request, input api.ScanInput) (api.ScanOutcome, error) {
 	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.ScanOutcome, error) {
-		summary, err := requireVisible(event.LockShared(ctx, tx, input.EventID))
-		if err != nil {
+		if err := event.QueueSharedLock(ctx, tx, input.EventID); err != nil {
 			return api.ScanOutcome{}, err
 		}
-		scan := attempt{staff: staff, event: summary, now: request.ReceivedAt}
+		scan := attempt{staff: staff, eventID: input.EventID, now: request.ReceivedAt}
 		outcome, entry, err := s.evaluateScan(ctx, tx, scan, input.QRPayload)
 		if err != nil {
 			return api.ScanOutcome{}, err
+		}
+		// An entry of the selected event proves that the event exists, which saves a round trip.
+		if entry == nil || entry.EventID != input.EventID {
+			if _, err := requireVisible(event.GetSummary(ctx, tx.Queries, input.EventID)); err != nil {
+				return api.ScanOutcome{}, err
+			}
 		}
 		return outcome, scan.record(ctx, tx, entry, outcome)
 	})

@@ -37,20 +37,25 @@ func GetSummaries(ctx context.Context, queries *sqlc.Queries, eventIDs []uuid.UU
 	}
 	summariesByID := make(map[uuid.UUID]api.EventSummary, len(rows))
 	for _, row := range rows {
-		summariesByID[row.ID] = api.EventSummary{
-			ID:        row.ID,
-			Title:     row.Title,
-			Status:    api.EventStatus(row.Status),
-			Flyer:     media.DescribeImage(row.FlyerID),
-			DoorsAt:   row.DoorsAt,
-			StartsAt:  row.StartsAt,
-			EndsAt:    row.EndsAt,
-			VenueID:   row.VenueID,
-			VenueName: row.VenueName,
-			TimeZone:  row.TimeZone,
-		}
+		summariesByID[row.ID] = ConvertSummary(row)
 	}
 	return summariesByID, nil
+}
+
+// ConvertSummary converts a row of the event_summaries view to its API form.
+func ConvertSummary(row sqlc.EventSummary) api.EventSummary {
+	return api.EventSummary{
+		ID:        row.ID,
+		Title:     row.Title,
+		Status:    api.EventStatus(row.Status),
+		Flyer:     media.DescribeImage(row.FlyerID),
+		DoorsAt:   row.DoorsAt,
+		StartsAt:  row.StartsAt,
+		EndsAt:    row.EndsAt,
+		VenueID:   row.VenueID,
+		VenueName: row.VenueName,
+		TimeZone:  row.TimeZone,
+	}
 }
 
 // GetSummary returns one event in any status, or ErrNotFound.
@@ -69,10 +74,15 @@ func GetSummary(ctx context.Context, queries *sqlc.Queries, eventID uuid.UUID) (
 // LockShared returns an event and keeps it from being edited or cancelled until tx ends. The lock
 // is advisory, because a steady stream of FOR SHARE row locks would starve a cancellation.
 func LockShared(ctx context.Context, tx *database.Tx, eventID uuid.UUID) (api.EventSummary, error) {
-	if err := tx.Pipelined.AcquireSharedLock(ctx, formatLockName(eventID)); err != nil {
+	if err := QueueSharedLock(ctx, tx, eventID); err != nil {
 		return api.EventSummary{}, err
 	}
 	return GetSummary(ctx, tx.Queries, eventID)
+}
+
+// QueueSharedLock takes the lock of LockShared ahead of the transaction's next query.
+func QueueSharedLock(ctx context.Context, tx *database.Tx, eventID uuid.UUID) error {
+	return tx.Pipelined.AcquireSharedLock(ctx, formatLockName(eventID))
 }
 
 // LockExclusive returns an event after every sale, scan and transfer in progress has ended.

@@ -67,7 +67,9 @@ func (f *fixture) createPartnerVenue(timeZone string) uuid.UUID {
 func (f *fixture) appendEntry(entry wallet.Entry) sqlc.WalletTransaction {
 	entry.UserID, entry.CreatedAt = f.guest.UserID, f.Clock.Now()
 	transaction, err := database.QueryInTransaction(f.t.Context(), f.DB, func(tx *database.Tx) (sqlc.WalletTransaction, error) {
-		return wallet.AppendEntry(f.t.Context(), tx, entry)
+		transactionID, err := wallet.AppendEntry(f.t.Context(), tx, entry)
+		require.NoError(f.t, err)
+		return tx.GetWalletTransaction(f.t.Context(), transactionID)
 	})
 	require.NoError(f.t, err)
 	return transaction

@@ -18,7 +18,7 @@ const centsPerEuro = 100
 
 // ChargeWallet debits a scanned wallet, and credits 1 coin per full euro.
 func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.ChargeInput) (api.CashierReceipt, error) {
-	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+	return s.executeCashierOperation(ctx, request, func(tx *database.Tx) (api.CashierReceipt, error) {
 		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		if err != nil {
 			return api.CashierReceipt{}, err
@@ -35,7 +35,7 @@ func (s *Service) ChargeWallet(ctx context.Context, staffID uuid.UUID, request i
 
 // TopUpWalletAtVenue credits a scanned wallet with money that the cashier has taken.
 func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.VenueTopUpInput) (api.CashierReceipt, error) {
-	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+	return s.executeCashierOperation(ctx, request, func(tx *database.Tx) (api.CashierReceipt, error) {
 		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		if err != nil {
 			return api.CashierReceipt{}, err
@@ -52,7 +52,7 @@ func (s *Service) TopUpWalletAtVenue(ctx context.Context, staffID uuid.UUID, req
 
 // PayOutWallet debits a scanned wallet's whole balance.
 func (s *Service) PayOutWallet(ctx context.Context, staffID uuid.UUID, request idempotency.Request, input api.PayoutInput) (api.CashierReceipt, error) {
-	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+	return s.executeCashierOperation(ctx, request, func(tx *database.Tx) (api.CashierReceipt, error) {
 		guest, err := s.lockScannedAccount(ctx, tx, staffID, input.QRPayload, request.ReceivedAt)
 		switch {
 		case err != nil:
@@ -96,19 +96,24 @@ func (s *Service) ResolveCashierRequest(ctx context.Context, staffID uuid.UUID, 
 	return api.CashierRequestOutcome{Status: api.CashierRequestOutcomeStatusCompleted, Receipt: receipt}, nil
 }
 
+func (s *Service) executeCashierOperation(ctx context.Context, request idempotency.Request, operation func(*database.Tx) (api.CashierReceipt, error)) (api.CashierReceipt, error) {
+	receipt, err := idempotency.Execute(ctx, s.db, request, operation)
+	return receipt, ledgerConstraintErrors.Translate(err)
+}
+
 // appendCashierEntry completes entry with the guest, the staff member and the time, and appends it.
 func (s *Service) appendCashierEntry(ctx context.Context, tx *database.Tx, staffID uuid.UUID, guest account, entry Entry) (api.CashierReceipt, error) {
 	entry.UserID, entry.StaffID, entry.CreatedAt = guest.UserID, &staffID, s.clock.Now()
-	transaction, err := AppendEntry(ctx, tx, entry)
+	transactionID, err := queueEntry(ctx, tx, guest.Wallet, entry)
 	if err != nil {
 		return api.CashierReceipt{}, err
 	}
 	return api.CashierReceipt{
-		TransactionID: transaction.ID,
-		Type:          api.WalletTransactionType(transaction.Type),
+		TransactionID: transactionID,
+		Type:          api.WalletTransactionType(entry.Type),
 		GuestName:     guest.displayName,
-		AmountCents:   transaction.AmountCents,
-		CoinsDelta:    transaction.CoinsDelta,
-		CreatedAt:     transaction.CreatedAt,
+		AmountCents:   entry.AmountCents,
+		CoinsDelta:    entry.CoinsDelta,
+		CreatedAt:     entry.CreatedAt,
 	}, nil
 }

@@ -42,11 +42,38 @@ type Entry struct {
 	usesPayCode bool
 }
 
-// AppendEntry is the only writer of balances. It locks the wallet, changes it and records the
-// entry with the resulting balances. A refusal aborts tx.
-func AppendEntry(ctx context.Context, tx *database.Tx, entry Entry) (sqlc.WalletTransaction, error) {
-	transaction, err := tx.AppendWalletTransaction(ctx, sqlc.AppendWalletTransactionParams{
-		ID:                    database.NewID(),
+// AppendEntry locks a wallet, changes it, records the entry with the resulting balances and returns
+// the new transaction's ID. A refusal aborts tx.
+func AppendEntry(ctx context.Context, tx *database.Tx, entry Entry) (uuid.UUID, error) {
+	transactionID, rowCount, err := writeEntry(ctx, tx, tx.Queries, entry)
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("append %s to wallet %s: %w", entry.Type, entry.UserID, ledgerConstraintErrors.Translate(err))
+	}
+	if rowCount == 0 {
+		return uuid.Nil, errBlocked
+	}
+	return transactionID, nil
+}
+
+// queueEntry is AppendEntry for a wallet that tx has locked, and needs no round trip of its own. The
+// transaction's error needs ledgerConstraintErrors.
+func queueEntry(ctx context.Context, tx *database.Tx, lockedWallet sqlc.Wallet, entry Entry) (uuid.UUID, error) {
+	switch {
+	case entry.isPurchase() && lockedWallet.ShortfallCents > 0:
+		return uuid.Nil, errBlocked
+	case lockedWallet.BalanceCents+entry.AmountCents < 0:
+		return uuid.Nil, errInsufficientBalance
+	}
+	transactionID, _, err := writeEntry(ctx, tx, tx.Pipelined, entry)
+	return transactionID, err
+}
+
+// writeEntry is the only writer of balances.
+func writeEntry(ctx context.Context, tx *database.Tx, queries *sqlc.Queries, entry Entry) (transactionID uuid.UUID, rowCount int64, err error) {
+	tx.PublishAfterCommit(database.Change{Topic: database.TopicWallet, UserID: entry.UserID})
+	transactionID = database.NewID()
+	rowCount, err = queries.AppendWalletTransaction(ctx, sqlc.AppendWalletTransactionParams{
+		ID:                    transactionID,
 		UserID:                entry.UserID,
 		Type:                  entry.Type,
 		AmountCents:           entry.AmountCents,
@@ -59,16 +86,13 @@ func AppendEntry(ctx context.Context, tx *database.Tx, entry Entry) (sqlc.Wallet
 		Description:           entry.Description,
 		CreatedAt:             entry.CreatedAt,
 		UsesPayCode:           entry.usesPayCode,
-		IsPurchase:            entry.Type == sqlc.WalletTransactionTypePayment || entry.Type == sqlc.WalletTransactionTypeCoinRedeem,
+		IsPurchase:            entry.isPurchase(),
 	})
-	if database.IsNoRows(err) {
-		return transaction, errBlocked
-	}
-	if err != nil {
-		return transaction, fmt.Errorf("append %s to wallet %s: %w", entry.Type, entry.UserID, ledgerConstraintErrors.Translate(err))
-	}
-	tx.PublishAfterCommit(database.Change{Topic: database.TopicWallet, UserID: entry.UserID})
-	return transaction, nil
+	return transactionID, rowCount, err
+}
+
+func (e Entry) isPurchase() bool {
+	return e.Type == sqlc.WalletTransactionTypePayment || e.Type == sqlc.WalletTransactionTypeCoinRedeem
 }
 
 // ChargeBack takes back wallet credit that a store has refunded, and returns the part that the

@@ -40,7 +40,7 @@ func (s *Service) ReverseTransaction(ctx context.Context, actor auth.Actor, requ
 	if reason == "" {
 		return api.CashierReceipt{}, apperror.NewInvalidField("reason", "must not be blank")
 	}
-	return idempotency.Execute(ctx, s.db, request, func(tx *database.Tx) (api.CashierReceipt, error) {
+	return s.executeCashierOperation(ctx, request, func(tx *database.Tx) (api.CashierReceipt, error) {
 		candidate, err := lockReversalCandidate(ctx, tx, transactionID)
 		if err != nil {
 			return api.CashierReceipt{}, err

@@ -5,10 +5,12 @@ SELECT 1 FROM tickets WHERE id = $1 FOR NO KEY UPDATE;
 SELECT 1 FROM vip_bookings WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: GetDoorEntry :one
-SELECT sqlc.embed(door_entries), holders.display_name AS holder_name, holders.birth_date AS holder_birth_date,
+SELECT sqlc.embed(door_entries), sqlc.embed(event_summaries),
+    holders.display_name AS holder_name, holders.birth_date AS holder_birth_date,
     staff.display_name AS used_by_name, staff.role AS used_by_role,
     vip_areas.name AS table_area_name, vip_bookings.party_size AS table_party_size
 FROM door_entries
+JOIN event_summaries ON event_summaries.id = door_entries.event_id
 JOIN users AS holders ON holders.id = door_entries.holder_id
 LEFT JOIN users AS staff ON staff.id = door_entries.used_by
 LEFT JOIN vip_bookings ON door_entries.kind = 'ticket' AND vip_bookings.user_id = door_entries.holder_id

@@ -1,5 +1,5 @@
--- name: AppendWalletTransaction :one
--- Returns no row when the entry is a purchase and the wallet is blocked.
+-- name: AppendWalletTransaction :execrows
+-- Writes no row when the entry is a purchase and the wallet is blocked.
 WITH wallet AS (
     UPDATE wallets
     SET balance_cents = balance_cents + @amount_cents, coin_balance = coin_balance + @coins_delta,
@@ -14,8 +14,7 @@ INSERT INTO wallet_transactions (
 SELECT @id, wallet.user_id, @type, @amount_cents, @coins_delta, wallet.balance_cents, wallet.coin_balance,
     sqlc.narg(venue_id), sqlc.narg(staff_id), sqlc.narg(order_id), sqlc.narg(tender),
     sqlc.narg(reversed_transaction_id), @description, @created_at
-FROM wallet
-RETURNING *;
+FROM wallet;
 
 -- name: LockWallet :one
 SELECT * FROM wallets WHERE user_id = $1 FOR NO KEY UPDATE;
