@@ -2,6 +2,7 @@ package checkin
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -41,7 +42,7 @@ type attempt struct {
 }
 
 // admit applies the door's rules to a locked entry, and consumes it when the result is valid.
-func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
+func (a attempt) admit(ctx context.Context, tx *database.Tx, row lockedEntry) (api.ScanOutcome, error) {
 	entry, summary := row.DoorEntry, event.ConvertSummary(row.EventSummary)
 	if summary.ID != a.eventID {
 		return api.ScanOutcome{Result: api.ScanResultWrongEvent, GuestName: &row.HolderName, CorrectEvent: &summary}, nil
@@ -54,7 +55,11 @@ func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEnt
 		return api.ScanOutcome{Result: api.ScanResultInvalid, Reason: &reason, GuestName: &row.HolderName}, nil
 	}
 	if status == api.EntryStatusUsed {
-		return a.describeGuest(api.ScanResultAlreadyUsed, row)
+		usedBy, err := tx.GetStaffMember(ctx, *entry.UsedBy)
+		if err != nil {
+			return api.ScanOutcome{}, fmt.Errorf("read staff member %s: %w", entry.UsedBy, err)
+		}
+		return a.describeGuest(api.ScanResultAlreadyUsed, row, usedBy)
 	}
 	if err := markUsed(ctx, tx, entry, a.staff.ID, a.now); err != nil {
 		return api.ScanOutcome{}, err
@@ -62,8 +67,8 @@ func (a attempt) admit(ctx context.Context, tx *database.Tx, row sqlc.GetDoorEnt
 	if err := ticket.NotifyOfferEnded(ctx, tx, entry.TransferToEmail, summary, a.now); err != nil {
 		return api.ScanOutcome{}, err
 	}
-	row.DoorEntry.UsedAt, row.UsedByName, row.UsedByRole = &a.now, &a.staff.DisplayName, new(sqlc.UserRole(a.staff.Role))
-	return a.describeGuest(api.ScanResultValid, row)
+	row.DoorEntry.UsedAt = &a.now
+	return a.describeGuest(api.ScanResultValid, row, sqlc.GetStaffMemberRow{DisplayName: a.staff.DisplayName, Role: sqlc.UserRole(a.staff.Role)})
 }
 
 func (a attempt) findRefusalReason(summary api.EventSummary, status api.EntryStatus) (reason api.ScanReason, isRefused bool) {
@@ -75,13 +80,13 @@ func (a attempt) findRefusalReason(summary api.EventSummary, status api.EntrySta
 }
 
 // describeGuest returns the outcome for an entry that is used, by this attempt or an earlier one.
-func (a attempt) describeGuest(result api.ScanResult, row sqlc.GetDoorEntryRow) (api.ScanOutcome, error) {
+func (a attempt) describeGuest(result api.ScanResult, row lockedEntry, usedBy sqlc.GetStaffMemberRow) (api.ScanOutcome, error) {
 	guestAge, err := calculateAge(row.HolderBirthDate, event.ConvertSummary(row.EventSummary), a.now)
 	outcome := api.ScanOutcome{
 		Result:    result,
 		GuestName: &row.HolderName,
 		GuestAge:  guestAge,
-		Entry:     new(convertEntry(row.DoorEntry, api.EntryStatusUsed, row.UsedByName, row.UsedByRole)),
+		Entry:     new(convertEntry(row.DoorEntry, api.EntryStatusUsed, &usedBy.DisplayName, &usedBy.Role)),
 	}
 	if row.TableAreaName != nil && row.TablePartySize != nil {
 		outcome.VIPTable = &api.DoorVIPTable{AreaName: *row.TableAreaName, PartySize: *row.TablePartySize}

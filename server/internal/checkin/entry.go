@@ -19,17 +19,23 @@ const (
 	statusNotConfirmed api.EntryStatus = "notConfirmed"
 )
 
+// lockedEntry is a ticket or booking with its event and holder. Only a ticket has the table fields.
+type lockedEntry = sqlc.GetDoorTicketRow
+
 // lockEntry locks a ticket or booking and then reads it, in one round trip. The read is a statement
 // of its own, so that its joins see what the previous holder of the lock committed.
-func lockEntry(ctx context.Context, tx *database.Tx, reference api.EntryReference) (sqlc.GetDoorEntryRow, error) {
-	lockRow := tx.Pipelined.LockDoorTicket
-	if reference.Kind == api.EntryKindVIP {
-		lockRow = tx.Pipelined.LockDoorBooking
+func lockEntry(ctx context.Context, tx *database.Tx, reference api.EntryReference) (lockedEntry, error) {
+	if reference.Kind == api.EntryKindTicket {
+		if err := tx.Pipelined.LockDoorTicket(ctx, reference.ID); err != nil {
+			return lockedEntry{}, err
+		}
+		return tx.GetDoorTicket(ctx, reference.ID)
 	}
-	if err := lockRow(ctx, reference.ID); err != nil {
-		return sqlc.GetDoorEntryRow{}, err
+	if err := tx.Pipelined.LockDoorBooking(ctx, reference.ID); err != nil {
+		return lockedEntry{}, err
 	}
-	return tx.GetDoorEntry(ctx, sqlc.GetDoorEntryParams{Kind: string(reference.Kind), ID: reference.ID})
+	row, err := tx.GetDoorBooking(ctx, reference.ID)
+	return lockedEntry{DoorEntry: row.DoorEntry, EventSummary: row.EventSummary, HolderName: row.HolderName, HolderBirthDate: row.HolderBirthDate}, err
 }
 
 func markUsed(ctx context.Context, tx *database.Tx, entry sqlc.DoorEntry, staffID uuid.UUID, now time.Time) error {

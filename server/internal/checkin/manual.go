@@ -66,10 +66,10 @@ func (s *Service) UndoCheckIn(ctx context.Context, request idempotency.Request, 
 }
 
 // lockEventEntry locks an event and one of its own entries.
-func lockEventEntry(ctx context.Context, tx *database.Tx, eventID uuid.UUID, reference api.EntryReference) (api.EventSummary, sqlc.GetDoorEntryRow, error) {
+func lockEventEntry(ctx context.Context, tx *database.Tx, eventID uuid.UUID, reference api.EntryReference) (api.EventSummary, lockedEntry, error) {
 	summary, err := requireVisible(event.LockShared(ctx, tx, eventID))
 	if err != nil {
-		return summary, sqlc.GetDoorEntryRow{}, err
+		return summary, lockedEntry{}, err
 	}
 	row, err := lockEntry(ctx, tx, reference)
 	if database.IsNoRows(err) || err == nil && row.DoorEntry.EventID != eventID {

@@ -4,20 +4,28 @@ SELECT 1 FROM tickets WHERE id = $1 FOR NO KEY UPDATE;
 -- name: LockDoorBooking :exec
 SELECT 1 FROM vip_bookings WHERE id = $1 FOR NO KEY UPDATE;
 
--- name: GetDoorEntry :one
-SELECT sqlc.embed(door_entries), sqlc.embed(event_summaries),
-    holders.display_name AS holder_name, holders.birth_date AS holder_birth_date,
-    staff.display_name AS used_by_name, staff.role AS used_by_role,
+-- name: GetDoorTicket :one
+-- The literal kind lets the planner drop the other half of door_entries.
+SELECT sqlc.embed(door_entries), sqlc.embed(event_summaries), holders.display_name AS holder_name, holders.birth_date AS holder_birth_date,
     vip_areas.name AS table_area_name, vip_bookings.party_size AS table_party_size
 FROM door_entries
 JOIN event_summaries ON event_summaries.id = door_entries.event_id
 JOIN users AS holders ON holders.id = door_entries.holder_id
-LEFT JOIN users AS staff ON staff.id = door_entries.used_by
-LEFT JOIN vip_bookings ON door_entries.kind = 'ticket' AND vip_bookings.user_id = door_entries.holder_id
+LEFT JOIN vip_bookings ON vip_bookings.user_id = door_entries.holder_id
     AND vip_bookings.event_id = door_entries.event_id AND vip_bookings.status IN ('confirmed', 'checkedIn')
 LEFT JOIN vip_areas ON vip_areas.id = vip_bookings.area_id
-WHERE door_entries.kind = @kind AND door_entries.id = @id
+WHERE door_entries.kind = 'ticket' AND door_entries.id = $1
 LIMIT 1;
+
+-- name: GetDoorBooking :one
+SELECT sqlc.embed(door_entries), sqlc.embed(event_summaries), holders.display_name AS holder_name, holders.birth_date AS holder_birth_date
+FROM door_entries
+JOIN event_summaries ON event_summaries.id = door_entries.event_id
+JOIN users AS holders ON holders.id = door_entries.holder_id
+WHERE door_entries.kind = 'vip' AND door_entries.id = $1;
+
+-- name: GetStaffMember :one
+SELECT display_name, role FROM users WHERE id = $1;
 
 -- name: AdmitTicket :exec
 UPDATE tickets SET status = 'used', used_at = @now::timestamptz, used_by = @staff_id::uuid,
