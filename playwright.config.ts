@@ -22,7 +22,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'flows', testDir: 'e2e', testMatch: '{acceptance,flows}/*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmark', testDir: 'e2e/benchmark' },
   ],
 });
