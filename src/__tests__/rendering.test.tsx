@@ -10,6 +10,19 @@ import { renderApp, restartApp } from '@test/renderApp';
 afterEach(() => jest.useRealTimers());
 
 describe('rendering', () => {
+  it('mounts only a window of a list of 1,000 rows', async () => {
+    const items = Array.from({ length: 1000 }, (_, index) => ({
+      ...posts[1]!,
+      id: `post-${index}`,
+      title: `Post ${index}`,
+    }));
+
+    await renderApp({ responses: { 'GET /posts': { items } } });
+
+    const rows = await screen.findAllByText(/^Post \d+$/);
+    expect(rows.length).toBeLessThan(50);
+  });
+
   it('shows a cached screen while its request never answers', async () => {
     const { services } = await renderApp();
     const cacheKey = `account:${getUser('guest').id}:query-cache`;
@@ -41,19 +54,6 @@ describe('rendering', () => {
 
     expect(screen.getByText('New code in 24 s')).toBeOnTheScreen();
     const rerenderedNodes = otherNodes.filter(({ props }, index) => props !== previousProps[index]);
-    expect(rerenderedNodes.map(({ type }) => type)).toEqual([]);
-  });
-
-  it('mounts only a window of a list of 1,000 rows', async () => {
-    const items = Array.from({ length: 1000 }, (_, index) => ({
-      ...posts[1]!,
-      id: `post-${index}`,
-      title: `Post ${index}`,
-    }));
-
-    await renderApp({ responses: { 'GET /posts': { items } } });
-
-    const rows = await screen.findAllByText(/^Post \d+$/);
-    expect(rows.length).toBeLessThan(50);
+    expect(rerenderedNodes.length).toBe(0);
   });
 });
