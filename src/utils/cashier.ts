@@ -30,6 +30,9 @@ export function isAmountValid(mode: CashierMode, amountCents: number): boolean {
   return amountCents >= minimum && amountCents <= maximum;
 }
 
+export const isAmountTooHigh = (mode: CashierMode, amountCents: number): boolean =>
+  mode !== 'payOutWallet' && amountCents > AMOUNT_RANGES_CENTS[mode].maximum;
+
 export function needsConfirmation(mode: CashierMode, amountCents: number): boolean {
   return mode === 'payOutWallet' || amountCents > CONFIRMATION_THRESHOLD_CENTS;
 }

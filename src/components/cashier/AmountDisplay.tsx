@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CoinIcon } from '@/components/ui/Brand';
 import { XStack, YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { AMOUNT_RANGES_CENTS, countEarnedCoins } from '@/utils/cashier';
+import { AMOUNT_RANGES_CENTS, countEarnedCoins, isAmountTooHigh } from '@/utils/cashier';
 import { formatCents } from '@/utils/money';
 
 interface AmountDisplayProps {
@@ -14,7 +14,7 @@ interface AmountDisplayProps {
 export function AmountDisplay({ mode, amountCents }: Readonly<AmountDisplayProps>) {
   const { t } = useTranslation();
   const { minimum, maximum } = AMOUNT_RANGES_CENTS[mode];
-  const isTooHigh = amountCents > maximum;
+  const isTooHigh = isAmountTooHigh(mode, amountCents);
   const coinCount = mode === 'chargeWallet' && !isTooHigh ? countEarnedCoins(amountCents) : 0;
   return (
     <YStack

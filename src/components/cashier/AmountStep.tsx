@@ -15,6 +15,7 @@ import {
   appendDigits,
   CONFIRMATION_THRESHOLD_CENTS,
   deleteLastDigit,
+  isAmountTooHigh,
   isAmountValid,
   needsConfirmation,
   type CashierMode,
@@ -44,6 +45,7 @@ export function AmountStep({
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const isValid = isAmountValid(mode, amountCents);
+  const problem = isAmountTooHigh(mode, amountCents) ? 'amountTooHigh' : 'enterAmount';
   const values = {
     amount: formatCents(amountCents),
     limit: formatCents(CONFIRMATION_THRESHOLD_CENTS),
@@ -72,7 +74,7 @@ export function AmountStep({
       <YStack gap="$sm" padding="$lg" paddingBottom={Math.max(insets.bottom, spacing.lg)}>
         <OfflineNotice />
         <Button
-          label={isValid ? t(`cashier.${mode}.scan`, values) : t('cashier.enterAmount')}
+          label={isValid ? t(`cashier.${mode}.scan`, values) : t(`cashier.${problem}`)}
           icon="qr-code-scanner"
           size="staff"
           isDisabled={!isValid || !isOnline}

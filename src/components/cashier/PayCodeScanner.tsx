@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import type { VenueTender } from '@/api/schema';
 import { ReadyPanel } from '@/components/scanner/ReadyPanel';
 import { ScannerScreen } from '@/components/scanner/ScannerScreen';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +12,7 @@ interface PayCodeScannerProps {
   mode: CashierMode;
   amountCents: number;
   venueName: string;
+  tender: VenueTender | undefined;
   isSubmitting: boolean;
   /** Called once per mount, so that one amount is never taken from two wallets. */
   onScan: (qrPayload: string) => void;
@@ -21,6 +23,7 @@ export function PayCodeScanner({
   mode,
   amountCents,
   venueName,
+  tender,
   isSubmitting,
   onScan,
   onCancel,
@@ -30,11 +33,12 @@ export function PayCodeScanner({
     onScan(qrPayload);
     return 'pause';
   });
+  const hintParts = [venueName, tender && t(`cashier.tenders.${tender}`), t('cashier.scanHint')];
   return (
     <ScannerScreen title={t(`cashier.${mode}.title`)} scanner={scanner}>
       <ReadyPanel
         title={t(`cashier.${mode}.scanning`, { amount: formatCents(amountCents) })}
-        hint={t('cashier.scanHint', { venue: venueName })}
+        hint={hintParts.filter(Boolean).join(' · ')}
         isChecking={isSubmitting}
         footer={
           <Button

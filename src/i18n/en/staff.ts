@@ -5,6 +5,7 @@ export const staff = {
   admin: 'Manage the club',
   adminHint: 'Events, content and reports',
   voucherHint: 'Hand out a reward',
+  topUp: 'Top up a guest',
   topUpHint: 'Paid in cash or on the terminal',
   payoutHint: 'Return a guest’s whole balance',
   transactionsHint: 'Look up or reverse a payment',

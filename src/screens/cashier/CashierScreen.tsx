@@ -40,9 +40,11 @@ export function CashierScreen({ navigation, route }: Readonly<ScreenProps<'Cashi
     void acknowledgeOutcome();
   }
 
-  // Back returns to the amount step, and waits while a request is in flight.
-  usePreventRemove(hasLeftAmountStep && !unresolvedRequest, () => {
-    if (!mutation.isPending) returnToAmountStep();
+  // Back returns to the amount step, and waits while a request is in flight. It acknowledges only
+  // a rendered outcome, because a scan can start a request before `mutation` shows it.
+  usePreventRemove((hasLeftAmountStep || !mutation.isIdle) && !unresolvedRequest, () => {
+    if (mutation.isIdle) setHasLeftAmountStep(false);
+    else if (!mutation.isPending) returnToAmountStep();
   });
 
   if (unresolvedRequest) {
@@ -99,12 +101,13 @@ export function CashierScreen({ navigation, route }: Readonly<ScreenProps<'Cashi
     );
   }
 
-  if (hasLeftAmountStep) {
+  if (hasLeftAmountStep || mutation.isPending) {
     return (
       <PayCodeScanner
         mode={mode}
         amountCents={amountCents}
         venueName={venue.name}
+        tender={mode === 'chargeWallet' ? undefined : tender}
         isSubmitting={mutation.isPending}
         onScan={(qrPayload) => mutation.mutate({ ...request, qrPayload, venueId: venue.id })}
         onCancel={() => setHasLeftAmountStep(false)}

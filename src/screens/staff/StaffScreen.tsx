@@ -65,7 +65,7 @@ export function StaffScreen() {
         {canCharge && (
           <ListGroup>
             <ListRow
-              title={t('cashier.topUpWalletAtVenue.title')}
+              title={t('staff.topUp')}
               subtitle={t('staff.topUpHint')}
               icon="add-card"
               onPress={() => navigate('Cashier', { mode: 'topUpWalletAtVenue' })}

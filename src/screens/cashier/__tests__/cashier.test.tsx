@@ -70,6 +70,36 @@ describe('charge', () => {
     expect(await screen.findByText('€0.00')).toBeOnTheScreen();
   });
 
+  it('shows its outcome when Back is pressed between the scan and the next render', async () => {
+    let onRequest = () => {};
+    const request = new Promise<void>((resolve) => (onRequest = resolve));
+    const { services } = await renderCashier({
+      'POST /staff/charge': () => {
+        onRequest();
+        return chargeReceipt;
+      },
+    });
+    await enterDigits('1250');
+    await press('Scan to charge €12.50');
+    const view = await services.camera.waitForView();
+
+    await act(async () => {
+      view.onScan(PAY_CODE);
+      await request;
+      navigationRef.goBack();
+    });
+
+    expect(await findHeading('Charged')).toBeOnTheScreen();
+  });
+
+  it('names an amount above the limit as too high', async () => {
+    await renderCashier();
+
+    await enterDigits('200001');
+
+    expect(screen.getByRole('button', { name: 'Amount too high' })).toBeDisabled();
+  });
+
   it('keeps the amount after "Insufficient balance"', async () => {
     await chargeGuest(
       await renderCashier({ 'POST /staff/charge': new Refusal('INSUFFICIENT_BALANCE') }),
@@ -97,6 +127,18 @@ describe('charge', () => {
     await findHeading('Not charged').finally(() => setItem.mockImplementation(storeItem));
 
     expect(app.server.listRequests('POST /staff/charge')).toEqual([]);
+  });
+});
+
+describe('top-up', () => {
+  it('shows the tender while it waits for the pay code', async () => {
+    await renderApp({ user: 'cashier', route: ['Cashier', { mode: 'topUpWalletAtVenue' }] });
+    await press('Card terminal', 'tab');
+    await enterDigits('2000');
+
+    await press('Scan to add €20.00');
+
+    expect(await screen.findByText(/^Nightjar Club · Card terminal/)).toBeOnTheScreen();
   });
 });
 
