@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DoorEvent } from '@/api/schema';
@@ -37,8 +38,10 @@ export function DoorScanner({
   const nowMs = useServerTime(CLOCK_STEP_MS);
   const counts = useAdmissionCounts(event.id).data ?? doorEvent;
   const scan = useEntryScan();
+  const [lastAdmittedEntryId, setLastAdmittedEntryId] = useState<string>();
   const scanner = useQrScanner(async (qrPayload) => {
-    const { result } = await scan.mutateAsync({ eventId: event.id, qrPayload });
+    const { result, entry } = await scan.mutateAsync({ eventId: event.id, qrPayload });
+    if (result === 'valid') setLastAdmittedEntryId(entry?.id);
     return result === 'invalid' ? 'ignorePayload' : 'ignoreSubject';
   }, isEnabled);
 
@@ -47,7 +50,7 @@ export function DoorScanner({
     scanner.reset();
   }
 
-  const result = scan.data && describeScan(t, scan.data, event.timeZone, nowMs);
+  const result = scan.data && describeScan(t, scan.data, { event, nowMs, lastAdmittedEntryId });
   const hint =
     nowMs < Date.parse(admissionStartsAt)
       ? t('door.admissionStarts', { time: formatDayAndTime(admissionStartsAt, event.timeZone) })

@@ -83,17 +83,32 @@ function listRows(t: TFunction, outcome: ScanOutcome, timeZone: string, nowMs: n
     : listUsedRows(t, entry, timeZone, nowMs);
 }
 
+interface ScanContext {
+  /** The event for which the door scans. */
+  event: EventSummary;
+  nowMs: number;
+  lastAdmittedEntryId: string | undefined;
+}
+
+/** Also covers the two refusals that the door itself can cause: a wrong selection and a double scan. */
+function explainOutcome(t: TFunction, outcome: ScanOutcome, context: ScanContext) {
+  const { result, reason, entry } = outcome;
+  if (reason) return t(`door.reasons.${reason}`);
+  if (result === 'wrongEvent') return t('door.scanningFor', { title: context.event.title });
+  const isLastAdmitted = entry !== undefined && entry.id === context.lastAdmittedEntryId;
+  return result === 'alreadyUsed' && isLastAdmitted ? t('door.lastAdmitted') : undefined;
+}
+
 export function describeScan(
   t: TFunction,
   outcome: ScanOutcome,
-  timeZone: string,
-  nowMs: number,
+  context: ScanContext,
 ): ResultContent {
   return {
     ...appearanceByResult[outcome.result],
     headline: t(`door.results.${outcome.result}`),
     subject: outcome.guestName,
-    message: outcome.reason && t(`door.reasons.${outcome.reason}`),
-    rows: listRows(t, outcome, timeZone, nowMs),
+    message: explainOutcome(t, outcome, context),
+    rows: listRows(t, outcome, context.event.timeZone, context.nowMs),
   };
 }

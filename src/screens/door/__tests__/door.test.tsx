@@ -84,6 +84,32 @@ describe('door scanner', () => {
     expect(await screen.findByText('Henrik Aldous (door)')).toBeOnTheScreen();
   });
 
+  it('says so when the used code is the one that it admitted last', async () => {
+    const { server, camera } = await renderDoor();
+    await camera.showQrCode(TICKET_PAYLOAD);
+    await findHeading('Valid');
+    server.setResponses({ 'POST /staff/scan': { result: 'alreadyUsed', entry: usedEntry } });
+
+    await press('Scan next');
+    await camera.showQrCode(TICKET_PAYLOAD);
+
+    expect(await screen.findByText('This is the last code you admitted.')).toBeOnTheScreen();
+  });
+
+  it('does not say so for a code that was admitted earlier', async () => {
+    const { server, camera } = await renderDoor();
+    await camera.showQrCode(TICKET_PAYLOAD);
+    await findHeading('Valid');
+    server.setResponses({
+      'POST /staff/scan': { result: 'alreadyUsed', entry: { ...usedEntry, id: 'other-entry' } },
+    });
+
+    await camera.showQrCode(OTHER_TICKET_PAYLOAD);
+
+    await findHeading('Already used');
+    expect(screen.queryByText('This is the last code you admitted.')).toBeNull();
+  });
+
   it('retries a lost scan with its payload and key, although the code has rotated', async () => {
     const { server, camera } = await renderDoor({
       'POST /staff/scan': () => Promise.reject(new Error('connection reset')),
@@ -125,6 +151,16 @@ describe('door scanner', () => {
 
     await findHeading('Wrong event');
     expect(screen.getByText('Apricot Dusk')).toBeOnTheScreen();
+  });
+
+  it('names the selected event, in case that is the wrong one', async () => {
+    const { camera } = await renderDoor({
+      'POST /staff/scan': { result: 'wrongEvent', correctEvent: laterEvent },
+    });
+
+    await camera.showQrCode(TICKET_PAYLOAD);
+
+    expect(await screen.findByText('You’re scanning for Slow Eclipse.')).toBeOnTheScreen();
   });
 
   it('sends no scan while offline', async () => {
