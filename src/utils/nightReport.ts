@@ -2,8 +2,6 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 import type { NightReport } from '@/api/schema';
 
-import { DAY_MS } from './time';
-
 /** The API takes no earlier date. */
 export const EARLIEST_NIGHT_DATE = '2000-01-01';
 
@@ -17,10 +15,6 @@ export const WALLET_MOVEMENTS = [
   'chargebackCents',
   'forfeitCents',
 ] as const;
-
-/** Moves a yyyy-MM-dd date by `dayCount` days. */
-export const addDays = (date: string, dayCount: number): string =>
-  new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 
 /** Formats the date "2027-06-12" as "12 Jun". */
 export const formatNightDate = (date: string): string =>

@@ -9,7 +9,8 @@ export function parseClockTime(text: string): string | undefined {
   return `${String(Number(hours) % 24).padStart(2, '0')}:${minutes}`;
 }
 
-const addDays = (date: string, dayCount: number) =>
+/** Moves a yyyy-MM-dd date by `dayCount` days. */
+export const addDays = (date: string, dayCount: number): string =>
   new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 'yyyy-MM-dd'.length);
 
 export const getDatePart = (wallClock: string): string => wallClock.slice(0, 'yyyy-MM-dd'.length);

@@ -11,6 +11,7 @@ import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatCents, formatCount } from '@/utils/money';
+import { getDatePart } from '@/utils/schedule';
 import { formatCalendarDate, getPhoneTimeZone, toWallClock } from '@/utils/time';
 
 import { BirthDateSheet } from './BirthDateSheet';
@@ -23,7 +24,7 @@ export function UserDetails({ user }: Readonly<{ user: AdminUser }>) {
   const [openSheet, setOpenSheet] = useState<'role' | 'birthDate'>();
   const closeSheet = () => setOpenSheet(undefined);
   const name = user.displayName || user.email;
-  const joinDate = toWallClock(user.createdAt, getPhoneTimeZone()).slice(0, 10);
+  const joinDate = getDatePart(toWallClock(user.createdAt, getPhoneTimeZone()));
   return (
     <>
       <YStack alignItems="center" gap="$xs" paddingVertical="$md">

@@ -8,7 +8,8 @@ import { YStack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { NightDateForm } from '@/forms/night-date/NightDateForm';
-import { addDays, formatNightDate } from '@/utils/nightReport';
+import { formatNightDate } from '@/utils/nightReport';
+import { addDays } from '@/utils/schedule';
 import { formatCalendarDate, formatDay } from '@/utils/time';
 
 const RECENT_NIGHT_COUNT = 7;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isRefusal } from '@/api/ApiError';
 import { ConfirmedAction } from '@/components/admin-content/ConfirmedAction';
 import { ConflictSheet } from '@/components/admin-content/ConflictSheet';
 import { ScreenScroll } from '@/components/screen/ScreenScroll';
@@ -71,6 +72,17 @@ export function Editor({
   );
 }
 
+function SaveErrorNotice({ editor }: Readonly<{ editor: EditorState }>) {
+  const { t } = useTranslation();
+  const { hasFieldErrors, isNew, saveError } = editor;
+  if (hasFieldErrors) return <Notice tone="error" text={t('adminContent.checkFields')} />;
+  // A creation has no idempotency key, so repeating one that took effect creates a duplicate.
+  if (isNew && saveError && !isRefusal(saveError)) {
+    return <Notice tone="error" text={t('adminContent.maybeCreated')} />;
+  }
+  return <ErrorNotice error={saveError} />;
+}
+
 function SaveButton({ editor, label }: Readonly<{ editor: EditorState; label: string }>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -78,11 +90,7 @@ function SaveButton({ editor, label }: Readonly<{ editor: EditorState; label: st
   const hasUploadFailed = Boolean(pendingImage?.error);
   return (
     <>
-      {editor.hasFieldErrors ? (
-        <Notice tone="error" text={t('adminContent.checkFields')} />
-      ) : (
-        <ErrorNotice error={editor.saveError} />
-      )}
+      <SaveErrorNotice editor={editor} />
       {hasUploadFailed && <Notice tone="warning" text={t('adminContent.image.failed')} />}
       {pendingImage && editor.isSaving && <Notice text={t('adminContent.image.waiting')} />}
       <OfflineNotice />

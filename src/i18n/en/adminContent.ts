@@ -2,6 +2,8 @@ export const adminContent = {
   saved: 'Saved',
   deleted: 'Deleted',
   checkFields: 'Check the marked fields.',
+  maybeCreated:
+    'We don’t know whether this was saved. Check the list before you save again, or you may get it twice.',
   zoneHint: '{{city}} time.',
   inactive: 'Inactive',
   discard: {

@@ -13,7 +13,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { YStack } from '@/components/ui/Stack';
 import { useNightReport } from '@/hooks/useNightReport';
-import { addDays, hasActivity } from '@/utils/nightReport';
+import { hasActivity } from '@/utils/nightReport';
+import { addDays } from '@/utils/schedule';
 
 type Night = Pick<NightReport, 'date' | 'currentDate'>;
 

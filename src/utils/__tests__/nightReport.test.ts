@@ -1,4 +1,4 @@
-import { addDays, calculateShares, layOutBars } from '../nightReport';
+import { calculateShares, layOutBars } from '../nightReport';
 
 describe('layOutBars', () => {
   it('gives a single bar the full height', () => {
@@ -31,11 +31,5 @@ describe('calculateShares', () => {
 
   it('returns zeros without sales', () => {
     expect(calculateShares([0, 0])).toEqual([0, 0]);
-  });
-});
-
-describe('addDays', () => {
-  it('crosses the start of a year', () => {
-    expect(addDays('2027-01-01', -1)).toBe('2026-12-31');
   });
 });

@@ -1,4 +1,10 @@
-import { findNextSaturday, parseClockTime, resolveNight, resolveWallClock } from '../schedule';
+import {
+  addDays,
+  findNextSaturday,
+  parseClockTime,
+  resolveNight,
+  resolveWallClock,
+} from '../schedule';
 
 describe('parseClockTime', () => {
   it.each([
@@ -53,5 +59,11 @@ describe('resolveWallClock', () => {
 describe('findNextSaturday', () => {
   it('counts from the date in the venue’s zone', () => {
     expect(findNextSaturday(Date.parse('2027-06-12T23:00Z'), 'Europe/Berlin')).toBe('2027-06-19');
+  });
+});
+
+describe('addDays', () => {
+  it('crosses the start of a year', () => {
+    expect(addDays('2027-01-01', -1)).toBe('2026-12-31');
   });
 });

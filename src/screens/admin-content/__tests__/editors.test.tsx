@@ -48,6 +48,31 @@ describe('unsaved changes', () => {
   });
 });
 
+describe('failed creation', () => {
+  async function createVenue(refusal: Refusal) {
+    await renderApp({
+      user: 'admin',
+      route: ['VenueEditor'],
+      responses: { 'POST /admin/venues': refusal },
+    });
+    await typeText('Name', 'Nightjar');
+    await typeText('Address', 'Kesselgasse 12');
+    await press('Save');
+  }
+
+  it('asks the admin to check the list when its outcome is unknown', async () => {
+    await createVenue(new Refusal('INTERNAL_ERROR', 500));
+
+    expect(await screen.findByText(/Check the list before you save again/)).toBeOnTheScreen();
+  });
+
+  it('gives the reason when it was refused', async () => {
+    await createVenue(new Refusal('FORBIDDEN'));
+
+    expect(await screen.findByText('Your account isn’t allowed to do this.')).toBeOnTheScreen();
+  });
+});
+
 describe('edit conflict', () => {
   async function causeConflict() {
     const { server } = await openVenueEditor();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addDays } from '@/utils/nightReport';
+import { addDays } from '@/utils/schedule';
 import { createNightReport, currentNightDate } from '@dev/fake-server/nightReportFixture';
 import { Refusal, type FakeResponses } from '@dev/fake-server/types';
 import { press, renderApp, setNetworkConnected } from '@test/renderApp';
