@@ -2,7 +2,7 @@ import { readData } from '@/api/readData';
 
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
-import { capturePayCode, chargePayCode, openStaffEntry } from '../support/staff';
+import { capturePayCode, submitCharge, openStaffEntry } from '../support/staff';
 
 test('acceptance 3: a charge above the balance is refused and changes nothing', async ({
   server,
@@ -14,7 +14,7 @@ test('acceptance 3: a charge above the balance is refused and changes nothing', 
   const cashierPhone = await openPhone(await server.createAccount('cashier'));
   await openStaffEntry(cashierPhone, 'Cashier');
 
-  await chargePayCode(cashierPhone, '8.00', await capturePayCode(guestPhone));
+  await submitCharge(cashierPhone, '8.00', await capturePayCode(guestPhone));
 
   await cashierPhone.expectText('Insufficient balance');
   expect(await readData(guest.api.GET('/wallet'))).toMatchObject({ balanceCents: 500 });
@@ -33,7 +33,7 @@ test('acceptance 4: a charge of 12.50 EUR lowers the balance and earns 12 coins'
   const cashierPhone = await openPhone(await server.createAccount('cashier'));
   await openStaffEntry(cashierPhone, 'Cashier');
 
-  await chargePayCode(cashierPhone, '12.50', await capturePayCode(guestPhone));
+  await submitCharge(cashierPhone, '12.50', await capturePayCode(guestPhone));
 
   await cashierPhone.expectText('Charged');
   await guestPhone.expectText(/€17\.50/);

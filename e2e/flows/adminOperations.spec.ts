@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { readData } from '@/api/readData';
 
-import { createBooth, getBalanceCents, getPayCode, requestBooth } from '../support/adminOperations';
+import { blockWallet, createBooth, getPayCode, requestBooth } from '../support/adminOperations';
+import { getBalanceCents } from '../support/checkout';
 import { buyTickets, createClub } from '../support/club';
 import { createIdempotencyHeader } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
@@ -32,6 +33,62 @@ test('approving a VIP request refunds the competing one', async ({ server, openP
   await expect(phone.findControl('VIP requests')).toBeVisible();
   expect(await getBalanceCents(guest)).toBe(0);
   expect(await getBalanceCents(otherGuest)).toBe(10000);
+});
+
+test('declining a VIP request refunds its deposit', async ({ server, openPhone }) => {
+  const club = await createClub(server);
+  const guest = await server.createAccount('guest', { balanceCents: 10000 });
+  await requestBooth(guest, club, await createBooth(club));
+  const phone = await openPhone(club.admin);
+  await phone.openScreen('VipRequests');
+
+  await phone.tap('Decline Mara Lindqvist for Booth 1');
+  await phone.tap('Decline booking');
+
+  await phone.expectText('No requests waiting');
+  await phone.tap('Declined', 'radio');
+  await phone.expectText('Deposit refunded');
+  expect(await getBalanceCents(guest)).toBe(10000);
+});
+
+test('settling a blocked wallet takes what is owed and releases it', async ({
+  server,
+  openPhone,
+}) => {
+  const club = await createClub(server, { priceCents: 2000 });
+  const guest = await server.createAccount('guest');
+  await blockWallet(guest, club);
+  await club.admin.api.POST('/staff/topup', {
+    params: { header: createIdempotencyHeader() },
+    body: {
+      qrPayload: await getPayCode(guest),
+      venueId: club.venue.id,
+      amountCents: 5000,
+      tender: 'cash',
+    },
+  });
+  const phone = await openPhone(club.admin);
+  await phone.openScreen('AdminHome');
+
+  await phone.tap('Blocked wallets, 1 on hold');
+  await phone.tap('Settle the wallet of Mara Lindqvist');
+  await phone.tap('Take €20.00');
+
+  await phone.expectText('No wallets on hold');
+  expect(await getBalanceCents(guest)).toBe(3000);
+});
+
+test('a corrected date of birth reaches the guest’s profile', async ({ server, openPhone }) => {
+  const guest = await server.createAccount('guest');
+  const phone = await openPhone(await server.createAccount('admin'));
+  await phone.openScreen('AdminUser', { userId: guest.user.id });
+
+  await phone.tap(/^Date of birth,/);
+  await phone.pickDate('Date of birth', '1998-07-02');
+  await phone.tap('Save');
+
+  await expect(phone.findControl('Date of birth, 2 Jul 1998')).toBeVisible();
+  expect((await readData(guest.api.GET('/me'))).birthDate).toBe('1998-07-02');
 });
 
 test('refunding an order returns its money and voids its tickets', async ({

@@ -1,12 +1,10 @@
 import { readData } from '@/api/readData';
 
+import { getBalanceCents } from '../support/checkout';
 import { buyTickets, createClub } from '../support/club';
-import { createIdempotencyHeader, type Account } from '../support/DevServer';
+import { createIdempotencyHeader } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
-import { capturePayCode, chargePayCode, enterAmount, openStaffEntry } from '../support/staff';
-
-const getBalanceCents = async (guest: Account) =>
-  (await readData(guest.api.GET('/wallet'))).balanceCents;
+import { capturePayCode, submitCharge, enterAmount, openStaffEntry } from '../support/staff';
 
 test('a charge whose response is dropped is reported after a restart and taken once', async ({
   server,
@@ -18,7 +16,7 @@ test('a charge whose response is dropped is reported after a restart and taken o
   // The server handles the request, and the app never gets the response.
   await phone.page.route('**/staff/charge', (route) => route.fetch());
   await openStaffEntry(phone, 'Cashier');
-  await chargePayCode(phone, '12.50', await capturePayCode(await openPhone(guest)));
+  await submitCharge(phone, '12.50', await capturePayCode(await openPhone(guest)));
   await expect.poll(() => getBalanceCents(guest)).toBe(1750);
 
   await phone.start();

@@ -27,7 +27,7 @@ export async function enterAmount(phone: Phone, amount: string): Promise<void> {
 }
 
 /** Charges `amount` from the cashier's keypad, with `payCode` held in front of the camera. */
-export async function chargePayCode(phone: Phone, amount: string, payCode: Buffer): Promise<void> {
+export async function submitCharge(phone: Phone, amount: string, payCode: Buffer): Promise<void> {
   await enterAmount(phone, amount);
   await phone.tap(`Scan to charge €${amount}`);
   await phone.showToCamera(payCode);
