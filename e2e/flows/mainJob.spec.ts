@@ -69,6 +69,8 @@ test('main job: an admin publishes an event, a guest buys a ticket, and the door
     await admin.tap('Role, Guest');
     await admin.tap(/^Door,/, 'radio');
     await admin.tap('Assign role');
+    await expect(admin.findControl('Role, Door')).toBeVisible();
+    await door.start(); // A new role shows when the app is next opened.
   });
 
   await test.step('a guest signs in and buys a ticket by card', async () => {
