@@ -22,10 +22,10 @@ export function AdminMenu({ overview }: Readonly<{ overview: AdminOverview | und
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pendingVipRequestCount = 0, blockedWalletCount = 0 } = overview ?? {};
-  const vipBadge =
+  const vipStatus =
     pendingVipRequestCount > 0 &&
     t('adminOperations.home.waiting', { count: pendingVipRequestCount });
-  const walletBadge =
+  const walletStatus =
     blockedWalletCount > 0 && t('adminOperations.home.blocked', { count: blockedWalletCount });
   return (
     <>
@@ -38,8 +38,8 @@ export function AdminMenu({ overview }: Readonly<{ overview: AdminOverview | und
         <ListRow
           icon="how-to-reg"
           title={t('adminOperations.vip.title')}
-          trailing={vipBadge && <Badge tone="accent" label={vipBadge} />}
-          accessibleLabel={[t('adminOperations.vip.title'), vipBadge].filter(Boolean).join(', ')}
+          trailing={vipStatus && <Badge tone="accent" label={String(pendingVipRequestCount)} />}
+          accessibleLabel={[t('adminOperations.vip.title'), vipStatus].filter(Boolean).join(', ')}
           onPress={() => navigation.navigate('VipRequests')}
         />
         <ListRow
@@ -50,8 +50,8 @@ export function AdminMenu({ overview }: Readonly<{ overview: AdminOverview | und
         <ListRow
           icon="account-balance-wallet"
           title={t('adminOperations.wallets.title')}
-          trailing={walletBadge && <Badge tone="warning" label={walletBadge} />}
-          accessibleLabel={[t('adminOperations.wallets.title'), walletBadge]
+          trailing={walletStatus && <Badge tone="warning" label={String(blockedWalletCount)} />}
+          accessibleLabel={[t('adminOperations.wallets.title'), walletStatus]
             .filter(Boolean)
             .join(', ')}
           onPress={() => navigation.navigate('BlockedWallets')}

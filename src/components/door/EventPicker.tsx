@@ -10,10 +10,13 @@ import { formatDay, formatTime } from '@/utils/time';
 
 /** What the header's back button, title and torch take. */
 const RESERVED_HEADER_WIDTH = 212;
+/** An enlarged title shrinks to fit, but not back to its normal size. */
+const LARGE_TEXT_RESERVED_HEADER_WIDTH = 226;
 
 export function EventPill({ title, onPress }: Readonly<{ title: string; onPress: () => void }>) {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const reservedWidth = fontScale > 1 ? LARGE_TEXT_RESERVED_HEADER_WIDTH : RESERVED_HEADER_WIDTH;
   return (
     <Touchable
       role="button"
@@ -24,7 +27,7 @@ export function EventPill({ title, onPress }: Readonly<{ title: string; onPress:
       alignItems="center"
       gap="$xs"
       minHeight={40}
-      maxWidth={width - RESERVED_HEADER_WIDTH}
+      maxWidth={width - reservedWidth}
       paddingLeft={14}
       paddingRight="$sm"
       borderRadius="$full"

@@ -139,7 +139,7 @@ export const adminContent = {
     add: 'Add',
     manage: 'Manage',
     orders: 'Orders',
-    complimentary: 'Complimentary tickets',
+    complimentary: 'Free tickets',
     guestView: 'View as a guest',
     duplicate: 'Duplicate for next week',
     duplicateTitle: 'Duplicate event?',

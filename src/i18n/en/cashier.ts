@@ -64,7 +64,7 @@ export const cashier = {
   venue: 'Venue',
   staff: 'Staff',
   tender: 'Paid with',
-  amount: 'Wallet change',
+  amount: 'Amount',
   pending: {
     title: 'Checking the last payment',
     message: '{{description}} may or may not have gone through. Don’t repeat it until you know.',
