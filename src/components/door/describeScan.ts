@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { DoorEntry, EventSummary, ScanOutcome, ScanResult } from '@/api/schema';
 import type { ResultContent, ResultRow } from '@/components/scanner/ResultPanel';
 import { formatCents } from '@/utils/money';
-import { formatDayAndTime, formatTime, DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
+import { formatDay, formatDayAndTime, formatTime, DAY_MS, HOUR_MS, MINUTE_MS } from '@/utils/time';
 
 export const appearanceByResult = {
   valid: { tone: 'success', icon: 'check' },
@@ -94,7 +94,10 @@ interface ScanContext {
 function explainOutcome(t: TFunction, outcome: ScanOutcome, context: ScanContext) {
   const { result, reason, entry } = outcome;
   if (reason) return t(`door.reasons.${reason}`);
-  if (result === 'wrongEvent') return t('door.scanningFor', { title: context.event.title });
+  if (result === 'wrongEvent') {
+    const { title, startsAt, timeZone } = context.event;
+    return t('door.scanningFor', { title, day: formatDay(startsAt, timeZone) });
+  }
   const isLastAdmitted = entry !== undefined && entry.id === context.lastAdmittedEntryId;
   return result === 'alreadyUsed' && isLastAdmitted ? t('door.lastAdmitted') : undefined;
 }

@@ -31,7 +31,7 @@ export const door = {
     EVENT_ENDED: 'This event is over.',
     EVENT_CANCELLED: 'This event has been cancelled.',
   } satisfies Record<ScanReason, string>,
-  scanningFor: 'You’re scanning for {{title}}.',
+  scanningFor: 'You’re scanning for {{title}}, {{day}}.',
   lastAdmitted: 'This is the last code you admitted.',
   ticket: 'Ticket',
   vip: 'VIP',

@@ -160,7 +160,7 @@ describe('door scanner', () => {
 
     await camera.showQrCode(TICKET_PAYLOAD);
 
-    expect(await screen.findByText('You’re scanning for Slow Eclipse.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^You’re scanning for Slow Eclipse, /)).toBeOnTheScreen();
   });
 
   it('sends no scan while offline', async () => {
