@@ -38,7 +38,12 @@ const eventPathsByTopic: PathsByTopic = {
   admissions: ['/staff/events/{id}/admissions', '/staff/events/{id}/attendees'],
 };
 
-const livePaths = [...Object.values(pathsByTopic), ...Object.values(eventPathsByTopic)].flat();
+// The server also sends `ready` when the user's role has changed.
+const livePaths = [
+  '/me',
+  ...Object.values(pathsByTopic),
+  ...Object.values(eventPathsByTopic),
+].flat();
 
 /** Whether the key or the data of `query` contains `eventId`. */
 export function referencesEvent(query: Query, eventId: string): boolean {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { eventResource } from '@/api/adminResources';
+import { isRefusal } from '@/api/ApiError';
 import type { AdminEvent } from '@/api/schema';
 import { Icon } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -89,6 +90,7 @@ export function EventActions({ adminEvent, onDuplicated }: Readonly<EventActions
 function DuplicateAction({ adminEvent, onDuplicated }: Readonly<EventActionsProps>) {
   const { t } = useTranslation();
   const duplicate = useDuplicateEvent(adminEvent.event.id);
+  const isOutcomeUnknown = duplicate.isError && !isRefusal(duplicate.error);
 
   function openDraft({ event }: AdminEvent) {
     showToast(t('adminContent.hub.duplicated', { day: formatDay(event.startsAt, event.timeZone) }));
@@ -100,7 +102,9 @@ function DuplicateAction({ adminEvent, onDuplicated }: Readonly<EventActionsProp
       icon="content-copy"
       label={t('adminContent.hub.duplicate')}
       title={t('adminContent.hub.duplicateTitle')}
-      message={t('adminContent.hub.duplicateMessage')}
+      message={t(
+        isOutcomeUnknown ? 'adminContent.maybeCreated' : 'adminContent.hub.duplicateMessage',
+      )}
       confirmLabel={t('adminContent.hub.duplicateConfirm')}
       isLoading={duplicate.isPending}
       error={duplicate.error}

@@ -60,9 +60,11 @@ export function ListRow({
         ) : null}
       </YStack>
       {value ? (
-        <Text variant="caption" color="muted">
-          {value}
-        </Text>
+        <YStack maxWidth="35%">
+          <Text variant="caption" color="muted" textAlign="right">
+            {value}
+          </Text>
+        </YStack>
       ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="muted" />}
