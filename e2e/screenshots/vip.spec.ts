@@ -3,6 +3,7 @@ import { readData } from '@/api/readData';
 import { createVipArea, requestVipArea } from '../support/checkout';
 import { createClub } from '../support/club';
 import { test } from '../support/fixtures';
+import { restartWithoutCache } from '../support/loadStates';
 
 test.describe('in the demo club', () => {
   test.use({ isSeeded: true });
@@ -52,7 +53,7 @@ test('VIP states', async ({ server, openPhone }) => {
   await phone.saveScreenshot('vip-bookings-loading');
 
   await phone.page.route('**/vip-bookings', (route) => route.fulfill({ status: 500 }));
-  await phone.start();
+  await restartWithoutCache(phone);
   await phone.openScreen('VipBookings');
   await phone.expectText('We couldn’t load this');
   await phone.saveScreenshot('vip-bookings-error');

@@ -24,7 +24,7 @@ export function installFakeWebcam(isDenied: boolean): void {
       context.fillStyle = '#3d1a33';
       context.fillRect(0, 0, canvas.width, canvas.height);
       if (picture)
-        context.drawImage(picture, 180, 165, 225, (225 * picture.height) / picture.width);
+        context.drawImage(picture, 180, 200, 225, (225 * picture.height) / picture.width);
     }, 150);
     return stream;
   };

@@ -66,6 +66,7 @@ export function StackScreen({
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 minimumFontScale={0.7}
+                maxFontSizeMultiplier={1.3}
               >
                 {title}
               </Text>

@@ -1,4 +1,5 @@
 import { Children, Fragment, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 
@@ -7,6 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const INLINE_VALUE_MAXIMUM_FONT_SCALE = 1.3;
 
 const ROW_LAYOUT = {
   flexDirection: 'row',
@@ -46,6 +49,12 @@ export function ListRow({
   hasChevron = Boolean(onPress),
   isDisabled,
 }: Readonly<ListRowProps>) {
+  const isValueBelow = useWindowDimensions().fontScale > INLINE_VALUE_MAXIMUM_FONT_SCALE;
+  const valueText = value ? (
+    <Text variant="caption" color="muted">
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {icon ? <Icon name={icon} color="accent" /> : leading}
@@ -58,14 +67,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isValueBelow && valueText}
       </YStack>
-      {value ? (
-        <YStack maxWidth="35%">
-          <Text variant="caption" color="muted" textAlign="right">
-            {value}
-          </Text>
-        </YStack>
-      ) : null}
+      {!isValueBelow && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="muted" />}
     </>
