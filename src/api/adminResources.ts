@@ -35,7 +35,6 @@ const VIP_PATHS: GetPath[] = [
   '/vip-bookings',
   '/vip-bookings/{id}',
   '/admin/vip-bookings',
-  '/me/check-in',
 ];
 
 /** The reads that embed an event, and with it its venue's name and zone. */

@@ -17,7 +17,6 @@ export const ORDER_DEPENDENT_PATHS: readonly GetPath[] = [
   '/events',
   '/events/{id}',
   '/events/{id}/vip-areas',
-  '/me/check-in',
   '/me/notifications',
   '/me/waitlist',
   '/orders/{id}',

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { ThemeName } from '@/theme/colors';
+
 import type { Appearance } from '@/stores/preferences';
 
 import type { ImageService } from './imageService';
@@ -38,7 +40,7 @@ export interface DatePickerProps {
   mode: 'date' | 'datetime';
   label: string;
   value: string;
-  themeName: 'dark' | 'light';
+  themeName: ThemeName;
   onChange: (value: string) => void;
 }
 

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Appearance = 'dark' | 'light' | 'system';
+import type { ThemeName } from '@/theme/colors';
+
+export type Appearance = ThemeName | 'system';
 
 /** Settings of this phone, which outlive a sign-out. */
 interface Preferences {

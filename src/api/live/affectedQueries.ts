@@ -13,8 +13,8 @@ const pathsByTopic: Required<PathsByTopic> = {
   admissions: ['/staff/events', '/admin/overview'],
   vipRequests: ['/admin/vip-bookings', '/admin/overview'],
   wallet: ['/wallet', '/wallet/transactions', '/wallet/pay-code', '/me/deletion'],
-  tickets: ['/tickets', '/tickets/past', '/tickets/{id}', '/me/check-in', '/me/deletion'],
-  vipBookings: ['/vip-bookings', '/vip-bookings/{id}', '/me/check-in', '/me/deletion'],
+  tickets: ['/tickets', '/tickets/past', '/tickets/{id}', '/me/deletion'],
+  vipBookings: ['/vip-bookings', '/vip-bookings/{id}', '/me/deletion'],
   vouchers: ['/vouchers'],
   notifications: ['/me/notifications', '/me/waitlist'],
 };
@@ -33,7 +33,6 @@ const eventPathsByTopic: PathsByTopic = {
     '/tickets/{id}',
     '/vip-bookings',
     '/vip-bookings/{id}',
-    '/me/check-in',
   ],
   admissions: ['/staff/events/{id}/admissions', '/staff/events/{id}/attendees'],
 };
