@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { readData } from '@/api/readData';
 
-import { blockWallet, createBooth, getPayCode, requestBooth } from '../support/adminOperations';
-import { getBalanceCents } from '../support/checkout';
+import { createBooth, getPayCode, requestBooth } from '../support/adminOperations';
+import { blockWallet, getBalanceCents } from '../support/checkout';
 import { buyTickets, createClub } from '../support/club';
 import { createIdempotencyHeader } from '../support/DevServer';
 import { expect, test } from '../support/fixtures';
@@ -57,7 +57,7 @@ test('settling a blocked wallet takes what is owed and releases it', async ({
 }) => {
   const club = await createClub(server, { priceCents: 2000 });
   const guest = await server.createAccount('guest');
-  await blockWallet(guest, club);
+  await blockWallet(guest, club, club.ticketType.priceCents);
   await club.admin.api.POST('/staff/topup', {
     params: { header: createIdempotencyHeader() },
     body: {

@@ -1,4 +1,5 @@
-import { blockWallet, createBooth, requestBooth } from '../support/adminOperations';
+import { createBooth, requestBooth } from '../support/adminOperations';
+import { blockWallet } from '../support/checkout';
 import { createClub } from '../support/club';
 import { test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -110,7 +111,7 @@ test('admin screens at double font scale', async ({ server, openPhone }) => {
   const club = await createClub(server, { priceCents: 2000 });
   const guest = await server.createAccount('guest', { balanceCents: 10000 });
   await requestBooth(guest, club, await createBooth(club));
-  await blockWallet(await server.createAccount('guest'), club);
+  await blockWallet(await server.createAccount('guest'), club, club.ticketType.priceCents);
   const phone = await openPhone(club.admin);
   for (const [name, route, text, params] of [
     ['admin-home', 'AdminHome', 'Cashless tonight'],

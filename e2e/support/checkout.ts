@@ -45,9 +45,9 @@ export async function topUpByCard(guest: Account, amountCents: number): Promise<
   return receipt;
 }
 
-/** Blocks an empty wallet: the store refunds a top-up of 20 EUR that has paid for one ticket. */
-export async function blockWallet(guest: Account, club: Club): Promise<void> {
-  const receipt = await topUpByCard(guest, 2000);
+/** Blocks an empty wallet: the store refunds a top-up that has paid for one ticket. */
+export async function blockWallet(guest: Account, club: Club, topUpCents = 2000): Promise<void> {
+  const receipt = await topUpByCard(guest, topUpCents);
   await buyTickets(guest, club);
   await guest.api.POST('/webhooks/app-store', { body: { signedPayload: receipt } });
 }
